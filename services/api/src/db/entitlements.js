@@ -1,0 +1,22 @@
+export function findEntitlement(database, userId) {
+  return database('entitlements')
+    .where({ user_id: userId })
+    .first('plan', 'status', 'expires_at as expiresAt', 'will_renew as willRenew', 'source')
+    .options({ name: 'find_entitlement' });
+}
+
+export async function saveEntitlement(database, userId, entitlement) {
+  const { plan, status, expiresAt = null, willRenew = false, source = null } = entitlement;
+  await database('entitlements')
+    .insert({
+      user_id: userId,
+      plan,
+      status,
+      expires_at: expiresAt,
+      will_renew: willRenew,
+      source,
+      updated_at: database.fn.now(),
+    })
+    .onConflict('user_id')
+    .merge();
+}

@@ -1,0 +1,14 @@
+const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'ENOTFOUND'];
+// SQLSTATE classes: connection exception, insufficient resources and operator intervention.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)\w{3}$/;
+// pg reports a lost connection without a code.
+const LOST_CONNECTION_PATTERN = /Connection terminated|not queryable|timeout expired/;
+
+export function isDatabaseUnavailableError(error) {
+  return (
+    error.name === 'KnexTimeoutError' ||
+    NETWORK_ERROR_CODES.includes(error.code) ||
+    UNAVAILABLE_SQLSTATE_PATTERN.test(error.code) ||
+    LOST_CONNECTION_PATTERN.test(error.message)
+  );
+}

@@ -1,0 +1,22 @@
+import { userChangesSchema } from '../schemas/users.js';
+import { updateProfile } from '../services/users.js';
+
+export default async function registerMeRoutes(app) {
+  app.get(
+    '/v1/me',
+    { schema: { summary: 'Get the signed-in user', response: { 200: { $ref: 'User#' } } } },
+    async request => request.user
+  );
+
+  app.patch(
+    '/v1/me',
+    {
+      schema: {
+        summary: 'Change the locale or the event update preference',
+        body: userChangesSchema,
+        response: { 200: { $ref: 'User#' } },
+      },
+    },
+    request => updateProfile(app, request.user.id, request.body)
+  );
+}
