@@ -1,0 +1,3 @@
+import { readContentFile } from './readContentFile.js';
+
+export const hints = readContentFile('hints.json');

@@ -1,0 +1,3 @@
+import { readContentFile } from './readContentFile.js';
+
+export const prompts = readContentFile('prompts.json');
