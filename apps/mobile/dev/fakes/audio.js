@@ -1,0 +1,93 @@
+const BUNDLED_SOUND_DURATION_SEC = 60;
+
+/** `durationSec` is undefined for a source that cannot load. */
+function createFakePlayer({ source, isLooping, lockScreenMetadata, onStatus }, durationSec) {
+  const player = {
+    source,
+    lockScreenMetadata,
+    positionSec: 0,
+    playCount: 0,
+    isPlaying: false,
+    isMuted: false,
+    isReleased: false,
+
+    play() {
+      player.isPlaying = true;
+      player.playCount += 1;
+      queueStatus();
+    },
+    pause() {
+      player.isPlaying = false;
+      queueStatus();
+    },
+    async seekTo(positionSec) {
+      player.positionSec = positionSec;
+    },
+    setMuted(isMuted) {
+      player.isMuted = isMuted;
+    },
+    release() {
+      player.isPlaying = false;
+      player.isReleased = true;
+    },
+
+    /** Moves a playing player forward, as the passing of `elapsedSec` would. */
+    advance(elapsedSec) {
+      if (!player.isPlaying) return;
+      const positionSec = player.positionSec + elapsedSec;
+      const hasEnded = !isLooping && positionSec >= durationSec;
+      player.positionSec = hasEnded ? durationSec : positionSec % durationSec;
+      player.isPlaying = !hasEnded;
+      player.emitStatus({ hasEnded });
+    },
+    emitStatus(overrides) {
+      if (player.isReleased) return;
+      onStatus?.({
+        isLoaded: durationSec !== undefined,
+        isPlaying: player.isPlaying,
+        isBuffering: false,
+        hasEnded: false,
+        hasFailed: durationSec === undefined,
+        positionSec: player.positionSec,
+        durationSec: durationSec ?? 0,
+        ...overrides,
+      });
+    },
+  };
+
+  // Native players never report from inside the call that changed them.
+  function queueStatus() {
+    Promise.resolve().then(() => player.emitStatus());
+  }
+
+  queueStatus();
+  return player;
+}
+
+/**
+ * Silent players that move only when a test calls `advance`. Calling `pause` or `play` on one
+ * directly acts as a phone call or a lock-screen control does.
+ *
+ * A URI loads only when `recordingDurations` has its length in seconds.
+ */
+export function createFakeAudio() {
+  const players = [];
+  const recordingDurations = new Map();
+
+  return {
+    players,
+    recordingDurations,
+    configureSession: async () => {},
+
+    createPlayer(options) {
+      const { uri } = options.source;
+      const durationSec = uri ? recordingDurations.get(uri) : BUNDLED_SOUND_DURATION_SEC;
+      const player = createFakePlayer(options, durationSec);
+      players.push(player);
+      return player;
+    },
+
+    getLockScreenPlayer: () =>
+      players.find(player => player.lockScreenMetadata && !player.isReleased),
+  };
+}
