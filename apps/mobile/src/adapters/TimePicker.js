@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 // A fixed date, because today may have a clock change that skips the chosen time.
@@ -12,21 +12,24 @@ function toTime(date) {
   return moment(date).format('HH:mm');
 }
 
-function AndroidTimeDialog({ value, onChange, onClose }) {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      mode: 'time',
-      value: toDate(value),
-      onValueChange(event, date) {
-        onChange(toTime(date));
-        onClose();
-      },
-      onDismiss: onClose,
-    })
-  );
+// The library's component reopens the dialog whenever a callback changes, discarding the selection.
+function AndroidTimeDialog(props) {
+  const propsRef = useRef(props);
 
   useEffect(() => {
-    openDialog();
+    propsRef.current = props;
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: toDate(propsRef.current.value),
+      onValueChange(event, date) {
+        propsRef.current.onClose();
+        propsRef.current.onChange(toTime(date));
+      },
+      onDismiss: () => propsRef.current.onClose(),
+    });
     return () => {
       DateTimePickerAndroid.dismiss('time');
     };
