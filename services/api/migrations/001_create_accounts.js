@@ -29,11 +29,9 @@ export async function up(knex) {
     -- Keyed by a hash of the address, so that a request for a code stores no personal data.
     CREATE TABLE sign_in_codes (
       email_hash bytea PRIMARY KEY,
-      code_hash bytea,
-      expires_at timestamptz,
-      attempt_count integer NOT NULL DEFAULT 0,
-      sent_at timestamptz,
-      CHECK ((code_hash IS NULL) = (expires_at IS NULL))
+      code_hash bytea NOT NULL,
+      expires_at timestamptz NOT NULL,
+      attempt_count integer NOT NULL DEFAULT 0
     );
 
     -- One row for each counted send or failure; subject_hash identifies an address or an IP.
