@@ -49,3 +49,8 @@ export async function insertMissingItems(database, tableName, items) {
   const rows = items.map(item => toCatalogueRow(tableName, item));
   await database(tableName).insert(rows).onConflict('id').ignore();
 }
+
+/** Resolves with the set of those `practiceIds` that exist, published or not. */
+export async function findExistingPracticeIds(database, practiceIds) {
+  return new Set(await database('practices').whereIn('id', practiceIds).pluck('id'));
+}

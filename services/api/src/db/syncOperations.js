@@ -1,0 +1,27 @@
+/** Locks the user's row and resolves with its version, or undefined if the user is gone. */
+export async function lockSyncVersion(transaction, userId) {
+  const row = await transaction('users')
+    .where({ id: userId })
+    .forNoKeyUpdate()
+    .first('sync_version');
+  return row?.sync_version;
+}
+
+export async function updateSyncVersion(transaction, userId, version) {
+  await transaction('users').where({ id: userId }).update({ sync_version: version });
+}
+
+/** Remembers the ids and resolves with the set of those that were not known before. */
+export async function insertOperationIds(transaction, { userId, operationIds, receivedAt }) {
+  const { rows } = await transaction.raw(
+    `INSERT INTO sync_operations (user_id, operation_id, received_at)
+     SELECT ?, unnest(?::uuid[]), ?
+     ON CONFLICT DO NOTHING RETURNING operation_id`,
+    [userId, operationIds, receivedAt]
+  );
+  return new Set(rows.map(row => row.operation_id));
+}
+
+export async function deleteOperationIdsBefore(database, cutoff) {
+  await database('sync_operations').where('received_at', '<', cutoff).delete();
+}
