@@ -9,6 +9,10 @@ async function registerSecurity(app) {
   const { corsOrigins, ipLimits } = app.config;
 
   await app.register(helmet);
+  // Phones' HTTP stacks cache to disk by default, where a response would outlive its account.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   if (corsOrigins.length > 0) {
     await app.register(cors, {
       origin: corsOrigins,
