@@ -8,6 +8,8 @@ export const DEV_SETTINGS = {
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'Ritu <hello@ritu.test>',
   LOG_LEVEL: 'warn',
+  CORS_ORIGINS: '*',
+  APP_REDIRECT_URIS: 'ritu://sign-in,/dev/platform-sign-in',
   IP_REQUESTS_PER_MINUTE: UNLIMITED,
   IP_SIGN_IN_REQUESTS_PER_MINUTE: UNLIMITED,
   IP_CODE_FAILURES_PER_DAY: UNLIMITED,

@@ -1,8 +1,55 @@
+import { createPrivateKey } from 'node:crypto';
 import envSchema from 'env-schema';
+
+/** Each vendor is optional, and needs all of its variables once one is set. */
+const VENDOR_VARIABLES = {
+  apns: {
+    teamId: 'APNS_TEAM_ID',
+    keyId: 'APNS_KEY_ID',
+    privateKey: 'APNS_PRIVATE_KEY',
+    bundleId: 'APNS_BUNDLE_ID',
+  },
+  fcm: {
+    projectId: 'FCM_PROJECT_ID',
+    clientEmail: 'FCM_CLIENT_EMAIL',
+    privateKey: 'FCM_PRIVATE_KEY',
+  },
+  appStore: {
+    issuerId: 'APP_STORE_ISSUER_ID',
+    keyId: 'APP_STORE_KEY_ID',
+    privateKey: 'APP_STORE_PRIVATE_KEY',
+    bundleId: 'APP_STORE_BUNDLE_ID',
+  },
+  googlePlay: {
+    packageName: 'GOOGLE_PLAY_PACKAGE_NAME',
+    clientEmail: 'GOOGLE_PLAY_CLIENT_EMAIL',
+    privateKey: 'GOOGLE_PLAY_PRIVATE_KEY',
+  },
+  appleSignIn: {
+    clientId: 'APPLE_SIGN_IN_CLIENT_ID',
+    teamId: 'APPLE_SIGN_IN_TEAM_ID',
+    keyId: 'APPLE_SIGN_IN_KEY_ID',
+    privateKey: 'APPLE_SIGN_IN_PRIVATE_KEY',
+  },
+  googleSignIn: {
+    clientId: 'GOOGLE_SIGN_IN_CLIENT_ID',
+    clientSecret: 'GOOGLE_SIGN_IN_CLIENT_SECRET',
+  },
+};
+/** Replacements for the stores' addresses, for an egress proxy or a staging environment. */
+const ENDPOINT_VARIABLES = {
+  appStore: { productionUrl: 'APP_STORE_API_URL', sandboxUrl: 'APP_STORE_SANDBOX_API_URL' },
+  googlePlay: { apiUrl: 'GOOGLE_PLAY_API_URL', tokenUrl: 'GOOGLE_PLAY_TOKEN_URL' },
+};
+const ENDPOINT_NAMES = Object.values(ENDPOINT_VARIABLES).flatMap(Object.values);
+const VENDOR_GROUPS = Object.values(VENDOR_VARIABLES).map(Object.values);
 
 const settingsSchema = {
   type: 'object',
   required: ['DATABASE_URL', 'PUBLIC_URL', 'AUTH_SECRET', 'SMTP_URL', 'MAIL_FROM'],
+  dependencies: Object.fromEntries(
+    VENDOR_GROUPS.flatMap(names => names.map(name => [name, names]))
+  ),
   properties: {
     HOST: { type: 'string', default: '0.0.0.0' },
     PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 4000 },
@@ -21,11 +68,20 @@ const settingsSchema = {
     IP_REQUESTS_PER_MINUTE: { type: 'integer', minimum: 1, default: 600 },
     IP_SIGN_IN_REQUESTS_PER_MINUTE: { type: 'integer', minimum: 1, default: 20 },
     IP_CODE_FAILURES_PER_DAY: { type: 'integer', minimum: 1, default: 10 },
+    SUPPORT_EMAIL: { type: 'string', pattern: '@' },
+    APP_REDIRECT_URIS: { type: 'string', separator: ',', default: 'ritu://sign-in' },
+    ...Object.fromEntries(VENDOR_GROUPS.flat().map(name => [name, { type: 'string' }])),
+    ...Object.fromEntries(
+      ENDPOINT_NAMES.map(name => [name, { type: 'string', pattern: '^https?://' }])
+    ),
   },
 };
 
 export class ConfigError extends Error {
-  name = 'ConfigError';
+  constructor(problems) {
+    super(['Invalid configuration:', ...new Set(problems)].join('\n  '));
+    this.name = 'ConfigError';
+  }
 }
 
 function describeSettingError({ instancePath, params, message }) {
@@ -40,9 +96,32 @@ function parseSettings(environment) {
   try {
     return envSchema({ schema: settingsSchema, data, env: false });
   } catch (error) {
-    const descriptions = new Set(error.errors.map(describeSettingError));
-    throw new ConfigError(['Invalid configuration:', ...descriptions].join('\n  '));
+    throw new ConfigError(error.errors.map(describeSettingError));
   }
+}
+
+function parsePrivateKey(settings, variableName) {
+  // Key files in JSON, and many secret stores, hold a PEM on one line with escaped newlines.
+  const pem = settings[variableName].replaceAll('\\n', '\n');
+  try {
+    createPrivateKey(pem);
+  } catch {
+    throw new ConfigError([`${variableName} must be a private key in PEM format`]);
+  }
+  return pem;
+}
+
+function parseVendor(settings, vendor) {
+  if (Object.values(VENDOR_VARIABLES[vendor]).some(name => settings[name] === undefined)) {
+    return null;
+  }
+  const entries = Object.entries({ ...VENDOR_VARIABLES[vendor], ...ENDPOINT_VARIABLES[vendor] });
+  return Object.fromEntries(
+    entries.map(([option, name]) => [
+      option,
+      option === 'privateKey' ? parsePrivateKey(settings, name) : settings[name],
+    ])
+  );
 }
 
 /**
@@ -66,5 +145,10 @@ export function loadConfig(environment) {
       signInRequestsPerMinute: settings.IP_SIGN_IN_REQUESTS_PER_MINUTE,
       codeFailuresPerDay: settings.IP_CODE_FAILURES_PER_DAY,
     },
+    supportEmail: settings.SUPPORT_EMAIL ?? null,
+    appRedirectUris: settings.APP_REDIRECT_URIS,
+    vendors: Object.fromEntries(
+      Object.keys(VENDOR_VARIABLES).map(vendor => [vendor, parseVendor(settings, vendor)])
+    ),
   };
 }

@@ -7,6 +7,7 @@ import {
 import { createFakeVendorAdapters } from '../../dev/fakeAdapters.js';
 import { createFakeClock } from '../../dev/fakes/clock.js';
 import { createFakeMailer } from '../../dev/fakes/mailer.js';
+import { loadEnvFile } from '../../dev/loadEnvFile.js';
 import { DEV_SETTINGS } from '../../dev/settings.js';
 import { saveTestUser } from '../../dev/testUsers.js';
 import { buildApp } from '../../src/app.js';
@@ -16,6 +17,7 @@ import { createSession } from '../../src/services/sessions.js';
 
 /** The URL of a database that does not exist yet, on the server that DATABASE_URL names. */
 export function createTestDatabaseUrl() {
+  loadEnvFile();
   const serverUrl = process.env.DATABASE_URL || DEV_SETTINGS.DATABASE_URL;
   return replaceDatabaseName(serverUrl, `ritu_test_${randomUUID().replaceAll('-', '')}`);
 }
@@ -44,7 +46,7 @@ export async function createTestApp({ settings, adapters, isSeeded = false } = {
     adapters: {
       clock,
       mailer: createFakeMailer(),
-      ...createFakeVendorAdapters({ config, clock }),
+      ...createFakeVendorAdapters({ clock }),
       ...adapters,
     },
   });

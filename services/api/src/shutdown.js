@@ -1,0 +1,16 @@
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+/** On SIGINT or SIGTERM, finishes the requests and jobs in progress and then exits. */
+export function closeOnSignals(app) {
+  async function closeApp() {
+    setTimeout(() => {
+      app.log.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
+      process.exit(1);
+    }, SHUTDOWN_TIMEOUT_MS);
+    await app.close();
+    process.exit(0);
+  }
+
+  process.on('SIGINT', closeApp);
+  process.on('SIGTERM', closeApp);
+}
