@@ -22,6 +22,7 @@ const CHORDS = {
 const DETUNE_CENTS = [-3, 0, 3];
 const HARMONIC_COUNT = 4;
 const NOISE_GAIN = 0.9;
+const SEAM_SAMPLE_COUNT = 32;
 
 const BELL_HZ = 293.66;
 const BELL_PARTIALS = [
@@ -100,12 +101,32 @@ function mixFilteredNoise(channel, getRandom) {
   }
 }
 
+/** The AAC encoder assumes silence around a file, so a loop that starts on a peak would click. */
+function rotateToQuietestPoint(channels) {
+  const [left, right] = channels;
+  let quietestIndex = 0;
+  let lowestEnergy = Infinity;
+  for (let start = 0; start + SEAM_SAMPLE_COUNT <= left.length; start += 1) {
+    let energy = 0;
+    for (let index = start; index < start + SEAM_SAMPLE_COUNT; index += 1) {
+      energy += left[index] ** 2 + right[index] ** 2;
+    }
+    if (energy < lowestEnergy) {
+      lowestEnergy = energy;
+      quietestIndex = start + SEAM_SAMPLE_COUNT / 2;
+    }
+  }
+  return channels.map(channel =>
+    channel.map((_, index) => channel[(index + quietestIndex) % channel.length])
+  );
+}
+
 function synthesiseLoop(chord, seed) {
   const getRandom = createRandom(seed);
   const channels = createChannels(LOOP_SEC);
   chord.forEach(midiNote => mixNote(channels, midiNote, getRandom));
   channels.forEach(channel => mixFilteredNoise(channel, getRandom));
-  return channels;
+  return rotateToQuietestPoint(channels);
 }
 
 function synthesiseBell() {
