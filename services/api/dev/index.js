@@ -9,6 +9,7 @@ import { registerDevRoutes } from './devRoutes.js';
 import { createFakeVendorAdapters } from './fakeAdapters.js';
 import { loadEnvFile } from './loadEnvFile.js';
 import { startMailInbox } from './mailInbox.js';
+import { seedSampleEvents } from './sampleEvents.js';
 import { DEV_SETTINGS } from './settings.js';
 import { saveTestUser, TEST_LOGINS } from './testUsers.js';
 
@@ -57,6 +58,7 @@ async function startDevServer() {
   for (const login of TEST_LOGINS) {
     await saveTestUser(app, login);
   }
+  await seedSampleEvents(app);
 
   await app.listen({ host: config.host, port: config.port });
   const url = `http://127.0.0.1:${app.server.address().port}`;

@@ -68,7 +68,6 @@ const settingsSchema = {
     IP_REQUESTS_PER_MINUTE: { type: 'integer', minimum: 1, default: 600 },
     IP_SIGN_IN_REQUESTS_PER_MINUTE: { type: 'integer', minimum: 1, default: 20 },
     IP_CODE_FAILURES_PER_DAY: { type: 'integer', minimum: 1, default: 10 },
-    SUPPORT_EMAIL: { type: 'string', pattern: '@' },
     APP_REDIRECT_URIS: { type: 'string', separator: ',', default: 'ritu://sign-in' },
     ...Object.fromEntries(VENDOR_GROUPS.flat().map(name => [name, { type: 'string' }])),
     ...Object.fromEntries(
@@ -145,7 +144,6 @@ export function loadConfig(environment) {
       signInRequestsPerMinute: settings.IP_SIGN_IN_REQUESTS_PER_MINUTE,
       codeFailuresPerDay: settings.IP_CODE_FAILURES_PER_DAY,
     },
-    supportEmail: settings.SUPPORT_EMAIL ?? null,
     appRedirectUris: settings.APP_REDIRECT_URIS,
     vendors: Object.fromEntries(
       Object.keys(VENDOR_VARIABLES).map(vendor => [vendor, parseVendor(settings, vendor)])

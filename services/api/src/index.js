@@ -3,15 +3,18 @@ import { createAppStore } from './adapters/appStore.js';
 import { createClock } from './adapters/clock.js';
 import { createGoogleIdentityProvider } from './adapters/googleIdentityProvider.js';
 import { createGooglePlay } from './adapters/googlePlay.js';
+import { createPush } from './adapters/push.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { buildApp } from './app.js';
 import { ConfigError, loadConfig } from './config.js';
 import { createDatabase } from './db/connection.js';
 import { closeOnSignals } from './shutdown.js';
 
-function createAdapters({ mail, vendors }) {
+function createAdapters({ mail, vendors }, database) {
+  const clock = createClock();
   return {
-    clock: createClock(),
+    clock,
+    push: createPush({ database, clock, apns: vendors.apns, fcm: vendors.fcm }),
     mailer: createSmtpMailer(mail),
     appStore: vendors.appStore && createAppStore(vendors.appStore),
     googlePlay: vendors.googlePlay && createGooglePlay(vendors.googlePlay),
@@ -25,9 +28,10 @@ function createAdapters({ mail, vendors }) {
 async function startServer() {
   const config = loadConfig(process.env);
   const database = createDatabase(config.database);
-  const adapters = createAdapters(config);
+  const adapters = createAdapters(config, database);
   const app = buildApp({ config, database, adapters });
   app.addHook('onClose', async () => {
+    adapters.push.close();
     await database.destroy();
   });
   closeOnSignals(app);

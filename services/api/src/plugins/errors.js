@@ -25,7 +25,7 @@ function createValidationError({ validation, validationContext }) {
   });
 }
 
-function toApiError(error) {
+export function toApiError(error) {
   if (error instanceof ApiError) {
     return error;
   }
