@@ -1,4 +1,5 @@
 import { userChangesSchema } from '../schemas/users.js';
+import { exportUserData } from '../services/userExport.js';
 import { updateProfile } from '../services/users.js';
 
 export default async function registerMeRoutes(app) {
@@ -18,5 +19,17 @@ export default async function registerMeRoutes(app) {
       },
     },
     request => updateProfile(app, request.user.id, request.body)
+  );
+
+  app.get(
+    '/v1/me/export',
+    {
+      config: { rateLimit: { max: app.config.ipLimits.signInRequestsPerMinute } },
+      schema: {
+        summary: 'Get everything that the server holds about the user',
+        response: { 200: { $ref: 'UserExport#' } },
+      },
+    },
+    request => exportUserData(app, request.user.id)
   );
 }
