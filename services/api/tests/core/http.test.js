@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { createTestApp, createTestUser } from '../support/testApp.js';
+
+let app;
+before(async () => {
+  app = await createTestApp();
+});
+after(() => app.close());
+
+test('changes only the profile fields that are sent', async () => {
+  const user = await createTestUser(app);
+  await user.request('PATCH', '/v1/me', { wantsEventUpdates: false });
+
+  const profile = (await user.request('PATCH', '/v1/me', { locale: 'zh-Hant-TW' })).json();
+
+  assert.deepEqual([profile.locale, profile.wantsEventUpdates], ['zh-Hant-TW', false]);
+});
+
+test('refuses an unknown property, such as isEditor', async () => {
+  const user = await createTestUser(app);
+
+  const response = await user.request('PATCH', '/v1/me', { isEditor: true });
+
+  assert.deepEqual(response.json().fields, { isEditor: 'is not a known property' });
+});
+
+test('does not coerce null to false', async () => {
+  const user = await createTestUser(app);
+
+  const response = await user.request('PATCH', '/v1/me', { wantsEventUpdates: null });
+
+  assert.deepEqual(response.json().fields, { wantsEventUpdates: 'must be boolean' });
+});
+
+test('accepts a JSON content type on a request without a body', async () => {
+  const user = await createTestUser(app);
+
+  const response = await app.inject({
+    method: 'DELETE',
+    url: '/v1/auth/sessions/current',
+    headers: { ...user.headers, 'content-type': 'application/json' },
+  });
+
+  assert.equal(response.statusCode, 204);
+});
+
+test('forbids caching of member data', async () => {
+  const user = await createTestUser(app);
+
+  assert.equal((await user.request('GET', '/v1/me')).headers['cache-control'], 'no-store');
+});
+
+for (const [url, expectedCode] of [
+  ['/v1/unknown', 'not_found'],
+  ['/%zz', 'invalid_request'],
+]) {
+  test(`answers ${url} in the common error shape`, async () => {
+    const { code, message, ...otherFields } = (await app.inject(url)).json();
+
+    assert.deepEqual([code, typeof message, otherFields], [expectedCode, 'string', {}]);
+  });
+}
+
+test('hides the cause of an unexpected error', async t => {
+  t.mock.method(app.adapters.clock, 'now', () => {
+    throw new Error('internal detail');
+  });
+
+  const response = await app.inject({ url: '/v1/me', headers: { authorization: 'Bearer token' } });
+
+  assert.deepEqual(response.json(), { code: 'internal_error', message: 'Internal server error' });
+});
