@@ -1,0 +1,36 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { fontAssets } from '../../assets/fonts/index.js';
+
+// expo-print writes here on both platforms and never deletes a file.
+const OUTPUT_DIRECTORY_NAME = 'Print';
+
+export function createPrinter() {
+  return {
+    /** Returns a bundled font as a data URI, since the print view cannot use the app's fonts. */
+    async readFontUri(fontFamily) {
+      const [asset] = await Asset.loadAsync(fontAssets[fontFamily]);
+      return `data:font/ttf;base64,${await new File(asset.localUri).base64()}`;
+    },
+
+    /**
+     * Returns the URI of a new PDF, which the caller must delete.
+     *
+     * @param {object} options
+     * @param {{ width: number, height: number, margin: number }} options.page In points. Only iOS
+     *   reads the margin here; Android reads it from the document's `@page` rule.
+     */
+    async printToFile({ html, page: { width, height, margin } }) {
+      const margins = { top: margin, right: margin, bottom: margin, left: margin };
+      // Without textZoom, Android applies the system's text size to the document.
+      const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
+      return uri;
+    },
+
+    async deleteTemporaryFiles() {
+      const outputDirectory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
+      if (outputDirectory.exists) outputDirectory.delete();
+    },
+  };
+}

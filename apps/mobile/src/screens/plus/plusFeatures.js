@@ -1,0 +1,20 @@
+export const PLUS_FEATURES = [
+  {
+    capability: 'premiumPractices',
+    icon: 'leaf-outline',
+    title: 'Extended practices',
+    description: 'Longer sessions for every phase',
+  },
+  {
+    capability: 'prompts',
+    icon: 'sparkles-outline',
+    title: 'Reflective journal',
+    description: 'Prompts that follow your cycle',
+  },
+  {
+    capability: 'pdfExport',
+    icon: 'document-text-outline',
+    title: 'PDF export',
+    description: 'Your cycles and notes, to keep',
+  },
+];

@@ -1,0 +1,69 @@
+import { getDayStatus } from '../../domain/cycleForecast.js';
+import { addDays, listDates } from '../../domain/dates.js';
+import { splitIntoChunks } from './chunks.js';
+import { markup } from './markup.js';
+
+const DAYS_PER_WEEK = 7;
+const MAX_LARGE_MONTH_COUNT = 4;
+const LEGEND = [
+  ['logged', 'Logged'],
+  ['predicted', 'Predicted'],
+  ['fertile', 'Fertile'],
+  ['ovulation', 'Ovulation'],
+  ['note', 'Note'],
+];
+
+function listMonths({ startDate, endDate }) {
+  return [...new Set(listDates(startDate, endDate).map(date => date.slice(0, 7)))];
+}
+
+function renderDay(date, { range, forecast, entryDates }) {
+  const isInRange = date >= range.startDate && date <= range.endDate;
+  const classNames = isInRange
+    ? [getDayStatus(forecast, date).dayState, entryDates.has(date) && 'note']
+    : ['outside'];
+  const className = ['day', ...classNames].filter(Boolean).join(' ');
+  return markup`<span class="${className}">${Number(date.slice(8))}</span>`;
+}
+
+function renderMonth(month, content) {
+  const { formatters, firstWeekday } = content;
+  const firstDate = `${month}-01`;
+  const blankCount =
+    (new Date(firstDate).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const gridDates = listDates(addDays(firstDate, -blankCount), addDays(firstDate, 30)).filter(
+    date => date.slice(0, 7) <= month
+  );
+  const weeks = splitIntoChunks(gridDates, DAYS_PER_WEEK);
+  const headings = weeks[0].map(date => markup`<th>${formatters.formatNarrowWeekday(date)}</th>`);
+  const rows = weeks.map(
+    week =>
+      markup`<tr>${week.map(
+        date => markup`<td>${date >= firstDate && renderDay(date, content)}</td>`
+      )}</tr>`
+  );
+  return markup`<div class="month">
+    <h3>${formatters.formatMonthYear(firstDate)}</h3>
+    <table><tr>${headings}</tr>${rows}</table>
+  </div>`;
+}
+
+export function renderCalendar({ range, forecast, formatters, firstWeekday, entries }) {
+  const entryDates = new Set(entries.map(entry => entry.entryDate));
+  const content = { range, forecast, formatters, firstWeekday, entryDates };
+  const months = listMonths(range);
+  const columnCount = months.length > MAX_LARGE_MONTH_COUNT ? 3 : 2;
+  const rows = splitIntoChunks(months, columnCount).map(
+    row =>
+      markup`<div class="month-row columns-${columnCount}">${row.map(month => renderMonth(month, content))}</div>`
+  );
+  const legendItems = LEGEND.map(
+    ([state, label]) => markup`<span><i class="day ${state}"></i>${label}</span>`
+  );
+  return markup`<section class="new-page">
+    <h2>Your calendar</h2>
+    <p class="legend">${legendItems}</p>
+    <p class="caption">These dates are estimates, and not a way to prevent pregnancy.</p>
+    ${rows}
+  </section>`;
+}
