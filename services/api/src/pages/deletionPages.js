@@ -50,7 +50,13 @@ export function renderCodePage({ email = '', errorText }) {
 
 export function renderDeletedPage() {
   return renderMessagePage('Your account is deleted', [
-    'Our server now holds nothing for this address. Thank you for the time you spent with Ritu.',
+    'Your data is gone from our server. Thank you for the time you spent with Ritu.',
     BILLING_NOTE,
+  ]);
+}
+
+export function renderNoAccountPage() {
+  return renderMessagePage('No account uses this address', [
+    'There was nothing to delete. If you signed in with Apple and hid your e-mail, use the address that Apple made for Ritu.',
   ]);
 }
