@@ -42,6 +42,8 @@ export function createDraftStore({ keyStore, recordStore, random, clock }) {
         .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
     },
 
+    removeDraft: entryId => recordStore.removeDraftRecords([entryId]),
+
     async writeDraft({ id, entryDate, baseRevision = null, ...values }) {
       const content = toEntryContent(values);
       if (content.text.length > MAX_DRAFT_TEXT_LENGTH) {

@@ -4,8 +4,9 @@ import { yieldToEventLoop } from './taskScheduling.js';
 
 export const PAGE_SIZE = 20;
 
-// About 10 ms of decryption on a phone, in base64 characters.
-const MAX_CIPHER_LENGTH_PER_TASK = 12000;
+// Cost is counted in base64 characters of ciphertext; a slice is about 10 ms of work on a phone.
+const MAX_COST_PER_SLICE = 12000;
+const CACHED_ENTRY_COST_RATIO = 0.1;
 
 /**
  * An entry has content, `updatedAt` and `revision` only when its status is 'readable'.
@@ -40,7 +41,7 @@ export function createJournalReader({ keyStore, recordStore, photoStore }) {
   async function scanEntries(headers, { signal, onEntries }) {
     const key = await keyStore.readKey();
     let slice = [];
-    let cipherLength = 0;
+    let sliceCost = 0;
 
     for (let offset = 0; offset < headers.length; offset += PAGE_SIZE) {
       const pageHeaders = headers.slice(offset, offset + PAGE_SIZE);
@@ -48,12 +49,13 @@ export function createJournalReader({ keyStore, recordStore, photoStore }) {
 
       for (const [index, record] of records.entries()) {
         if (signal?.aborted) return;
+        const costRatio = entryCache.has(record?.id) ? CACHED_ENTRY_COST_RATIO : 1;
+        sliceCost += (record?.cipher.length ?? 0) * costRatio;
         slice.push(decryptEntry(pageHeaders[index], record, key));
-        cipherLength += record?.cipher.length ?? 0;
-        if (cipherLength >= MAX_CIPHER_LENGTH_PER_TASK) {
+        if (sliceCost >= MAX_COST_PER_SLICE) {
           onEntries(slice);
           slice = [];
-          cipherLength = 0;
+          sliceCost = 0;
           await yieldToEventLoop();
         }
       }

@@ -44,6 +44,7 @@ export function createJournalRepository({ adapters, userId }) {
     deleteEntry: serialiseWrite(writer.deleteEntry, ['entries', 'drafts']),
     deleteKeyLostEntries: serialiseWrite(writer.deleteKeyLostEntries, ['entries']),
     saveDraft: serialiseWrite(draftStore.writeDraft, ['drafts']),
+    removeDraft: serialiseWrite(draftStore.removeDraft, ['drafts']),
     discardDraft: serialiseWrite(writer.discardDraft, ['drafts']),
     importPhoto: serialiseWrite(writer.importPhoto),
     discardPick: photoStore.removeTemporaryFile,

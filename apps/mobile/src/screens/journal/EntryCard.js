@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../../styles/index.js';
+import { Badge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { JournalEntryIcon } from '../../components/JournalEntryIcon.js';
+import { Text } from '../../components/Text.js';
+import { createExcerpt } from '../../domain/journalSearch.js';
+import { UNREADABLE_ENTRY_TEXT } from '../../domain/journalSummary.js';
+import { formatCount } from '../../domain/labels.js';
+import { getMoodLabel } from '../../domain/moods.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { PhotoThumbnail } from './JournalPhoto.js';
+import { useEntryTitles } from './useEntryTitles.js';
+
+const MAX_VISIBLE_TAG_COUNT = 6;
+
+/** `query` moves the text preview to the first match of a search. */
+export const EntryCard = memo(function EntryCard({ entry, query }) {
+  const navigation = useNavigation();
+  const thumbnailSize = useIsCompact() ? sizes.floatingButton : sizes.thumbnail;
+  const { dateTitle, cycleTitle } = useEntryTitles(entry.entryDate);
+  const { tags = [], photoIds = [] } = entry;
+  const isReadable = entry.status === 'readable';
+  const excerpt = isReadable ? createExcerpt(entry.text, query) : UNREADABLE_ENTRY_TEXT;
+  const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
+  const photoCountText = photoIds.length > 0 && formatCount(photoIds.length, 'photo');
+  const labelParts = [
+    dateTitle,
+    cycleTitle,
+    getMoodLabel(entry.mood),
+    excerpt,
+    ...tags,
+    photoCountText,
+  ];
+
+  return (
+    <Card
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('JournalEditor', { entryId: entry.id })}
+      style={styles.card}
+    >
+      <View style={styles.heading}>
+        <JournalEntryIcon entry={entry} />
+        <View style={styles.titles}>
+          <Text weight="semiBold">{dateTitle}</Text>
+          {cycleTitle && (
+            <Text variant="caption" color="textMuted">
+              {cycleTitle}
+            </Text>
+          )}
+        </View>
+      </View>
+      {excerpt !== '' && (
+        <Text color={isReadable ? 'text' : 'textMuted'} numberOfLines={3}>
+          {excerpt}
+        </Text>
+      )}
+      {tags.length > 0 && (
+        <View style={styles.row}>
+          {tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => (
+            <Badge key={tag} label={tag} />
+          ))}
+          {hiddenTagCount > 0 && <Badge tone="muted" label={`${hiddenTagCount} more`} />}
+        </View>
+      )}
+      {photoIds.length > 0 && (
+        <View style={styles.row}>
+          {photoIds.map(photoId => (
+            <PhotoThumbnail
+              key={photoId}
+              entryId={entry.id}
+              photoId={photoId}
+              size={thumbnailSize}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
