@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { refreshRemoteData } from '../store/remoteData.js';
+
+/** Reloads the catalogue and entitlement on request, and reports whether that is in progress. */
+export function useRemoteRefresh() {
+  const dispatch = useDispatch();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await dispatch(refreshRemoteData());
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, refresh };
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { phasePalettes } from '../../../styles/index.js';
+import { Banner } from '../../components/Banner.js';
+import { Dialog } from '../../components/Dialog.js';
+import { Header } from '../../components/Header.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Screen } from '../../components/Screen.js';
+import { formatPracticeLength } from '../../domain/practiceLabels.js';
+import { useTheme } from '../../hooks/useTheme.js';
+import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice.js';
+import { CurrentStep } from './CurrentStep.js';
+import { LeaveDialog } from './LeaveDialog.js';
+import { PlayerControls } from './PlayerControls.js';
+import { PlayerStage } from './PlayerStage.js';
+import { StepListSheet } from './StepListSheet.js';
+import { StepProgress } from './StepProgress.js';
+
+/** The player from before the first step until the last one ends. */
+export function ActivePractice({ practice, phase, controller, playback }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { scheme } = useTheme();
+  const preferences = useSelector(selectPreferences);
+  const [isStepListVisible, setIsStepListVisible] = useState(false);
+
+  const changePreferences = changes => dispatch(preferencesChanged(changes));
+  const { skyTop, skyBottom } = phasePalettes[phase][scheme];
+  const hasSky = practice.type === 'breathing';
+  const buttonVariant = hasSky ? 'scene' : 'card';
+
+  function selectStep(stepIndex) {
+    setIsStepListVisible(false);
+    controller.seekToStep(stepIndex);
+  }
+
+  const header = (
+    <Header
+      title={practice.title}
+      subtitle={formatPracticeLength(practice)}
+      backType="collapse"
+      buttonVariant={buttonVariant}
+      trailing={
+        <IconButton
+          icon="list-outline"
+          label="All steps"
+          variant={buttonVariant}
+          onPress={() => setIsStepListVisible(true)}
+        />
+      }
+    />
+  );
+
+  const footer = (
+    <>
+      <StepProgress timeline={playback.timeline} positionSec={playback.positionSec} />
+      <PlayerControls
+        controller={controller}
+        playback={playback}
+        settings={preferences}
+        onSettingsChange={changePreferences}
+        buttonVariant={buttonVariant}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={footer}
+      gradient={hasSky ? [skyTop, skyBottom] : undefined}
+      contentStyle={styles.content}
+    >
+      {playback.audioStatus === 'failed' && (
+        <Banner
+          icon="volume-mute-outline"
+          message="The audio did not load. The steps keep time without it."
+          actions={[{ label: 'Try again', onPress: controller.retryAudio }]}
+        />
+      )}
+      <PlayerStage practice={practice} phase={phase} playback={playback} />
+      <CurrentStep
+        playback={playback}
+        isReadAloud={playback.hasVoiceGuide && preferences.isVoiceEnabled}
+      />
+      <StepListSheet
+        isVisible={isStepListVisible}
+        practice={practice}
+        phase={phase}
+        playback={playback}
+        onSelect={selectStep}
+        onClose={() => setIsStepListVisible(false)}
+      />
+      <Dialog
+        isVisible={!preferences.hasSeenPracticeNotice}
+        title="Go at your own pace"
+        message="Skip anything uncomfortable, and rest whenever you like. You know your body best."
+        confirmLabel="Begin"
+        cancelLabel="Not now"
+        onConfirm={() => changePreferences({ hasSeenPracticeNotice: true })}
+        onCancel={navigation.goBack}
+      />
+      <LeaveDialog controller={controller} hasStarted={playback.status !== 'ready'} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
+import { corners } from '../../../styles/index.js';
+import { getCoverPalette, getSkinTone } from '../../components/art/artworkVariants.js';
+import { Pose } from '../../components/art/Pose.js';
+import { PoseStage } from '../../components/art/PoseStage.js';
+import { formatPoseName } from '../../domain/practiceLabels.js';
+
+export function YogaStage({ practice, phase, step }) {
+  const poseName = step.pose ?? practice.coverPose;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={poseName ? `${formatPoseName(poseName)} pose` : step.title}
+      style={StyleSheet.absoluteFill}
+    >
+      <PoseStage palette={getCoverPalette(phase)} style={styles.stage}>
+        <LayoutAnimationConfig skipEntering skipExiting>
+          <Animated.View
+            key={`${poseName}/${step.isMirrored}`}
+            entering={FadeIn}
+            exiting={FadeOut}
+            style={StyleSheet.absoluteFill}
+          >
+            <Pose
+              name={poseName}
+              isMirrored={step.isMirrored}
+              skinTone={getSkinTone(practice)}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+        </LayoutAnimationConfig>
+      </PoseStage>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { ...corners.hero, flex: 1 },
+});

@@ -1,0 +1,18 @@
+import { formatEnergyFit, formatPracticeLength } from '../../domain/practiceLabels.js';
+
+/** Returns "Yoga · 12 min · High energy". */
+export function formatPracticeDetails(practice) {
+  return `${formatPracticeLength(practice)} · ${formatEnergyFit(practice.energyFit)}`;
+}
+
+/** Returns the spoken label of a row from `listLibraryItems`. */
+export function formatItemLabel({ practice, isDone, isLocked }) {
+  return [
+    practice.title,
+    formatPracticeDetails(practice),
+    isDone && 'done',
+    isLocked && 'locked, part of Ritu Plus',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
