@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { fontAssets } from '../../assets/fonts/index.js';
+import { fontAssets } from '../../styles/fonts.js';
 
 // expo-print writes here on both platforms and never deletes a file.
 const OUTPUT_DIRECTORY_NAME = 'Print';

@@ -8,6 +8,7 @@ import {
   purchasePlan,
   restorePurchases,
 } from '../../store/purchases.js';
+import { refreshRemoteData } from '../../store/remoteData.js';
 import { TOAST_MESSAGES } from './paywallMessages.js';
 
 const SUCCESS_OUTCOMES = ['purchased', 'restored'];
@@ -47,7 +48,10 @@ export function useCheckout({ onSuccess }) {
 
   async function confirmPurchase() {
     const nextOutcome = await dispatch(completeUnfinishedPurchases()).catch(() => null);
-    return nextOutcome === 'restored' ? 'purchased' : 'unconfirmed';
+    if (nextOutcome === 'restored') return 'purchased';
+    // The server may have accepted the purchase in a response that was lost.
+    await dispatch(refreshRemoteData());
+    return 'unconfirmed';
   }
 
   return {
