@@ -1,0 +1,5 @@
+import { PRACTICE_TYPE_LABELS } from './labels.js';
+
+export const EVENT_FORMAT_LABELS = { ...PRACTICE_TYPE_LABELS, circle: 'Circle' };
+
+export const EVENT_FORMATS = Object.keys(EVENT_FORMAT_LABELS);

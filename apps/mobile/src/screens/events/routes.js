@@ -1,0 +1,3 @@
+import { EventDetailScreen } from './EventDetailScreen.js';
+
+export const eventRoutes = [{ name: 'EventDetail', component: EventDetailScreen }];
