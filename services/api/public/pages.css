@@ -62,6 +62,7 @@ body {
 }
 header {
   height: 168px;
+  text-align: end;
   padding: 16px 24px;
   border-radius: 28px;
   background: var(--scene) center bottom / cover;

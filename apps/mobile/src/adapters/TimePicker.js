@@ -45,6 +45,7 @@ function IosTimeWheel({ value, onChange, colorScheme }) {
       display="spinner"
       themeVariant={colorScheme}
       value={toDate(value)}
+      style={{ alignSelf: 'center' }}
       onValueChange={(event, date) => onChange(toTime(date))}
     />
   );

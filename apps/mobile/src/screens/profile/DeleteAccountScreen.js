@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../styles/index.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { FieldError } from '../../components/FieldError.js';
+import { Header } from '../../components/Header.js';
+import { ListGroup } from '../../components/ListGroup.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Note } from '../../components/Note.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { TextField } from '../../components/TextField.js';
+import { useSession } from '../../hooks/useSession.js';
+import { isOfflineError } from '../../services/apiClient.js';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+function describeDeletionError(error) {
+  return isOfflineError(error)
+    ? "You're offline. Deleting your account needs a connection."
+    : 'Something went wrong on our side. Please try again in a moment.';
+}
+
+export function DeleteAccountScreen({ navigation }) {
+  const { apiClient, endSession } = useSession();
+  const [confirmation, setConfirmation] = useState('');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD;
+
+  async function deleteAccount() {
+    setIsDeleting(true);
+    setErrorMessage(null);
+    try {
+      await apiClient.delete('/v1/me');
+      await endSession('deleted');
+    } catch (error) {
+      setErrorMessage(describeDeletionError(error));
+      setIsDeleting(false);
+    }
+  }
+
+  const footer = (
+    <>
+      <FieldError message={errorMessage} />
+      <Button
+        variant="destructive"
+        label="Delete my account"
+        isDisabled={!isConfirmed}
+        isLoading={isDeleting}
+        onPress={deleteAccount}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title="Delete account" />} footer={footer}>
+      <Text role="heading" variant="heading">
+        This cannot be undone
+      </Text>
+      <Card style={styles.consequences}>
+        <Note icon="cloud-offline-outline">
+          Your account, period days and practice history are removed from our server.
+        </Note>
+        <Note icon="book-outline">Your journal and its photos are erased from your phones.</Note>
+        <Note icon="people-outline">Your seats at events go to others who are waiting.</Note>
+        <Note icon="card-outline">
+          This does not cancel Ritu Plus. Cancel it in the App Store or Google Play.
+        </Note>
+      </Card>
+      <ListGroup>
+        <ListRow
+          icon="download-outline"
+          title="Download my data first"
+          onPress={() => navigation.navigate('DataTransfer')}
+        />
+      </ListGroup>
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={setConfirmation}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  consequences: { gap: spacing.md },
+});
