@@ -40,3 +40,18 @@ export function isValidDate(value) {
   const dayNumber = toDayNumber(value);
   return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === value;
 }
+
+/** Returns the 'YYYY-MM' month of `date`. */
+export function getMonth(date) {
+  return date.slice(0, 7);
+}
+
+export function getDayOfMonth(date) {
+  return Number(date.slice(8));
+}
+
+/** Returns every date of the 'YYYY-MM' `month`. */
+export function listMonthDates(month) {
+  const firstDate = `${month}-01`;
+  return listDates(firstDate, addDays(firstDate, 30)).filter(date => getMonth(date) === month);
+}

@@ -1,28 +1,21 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /**
- * @typedef {object} PeriodEdit The latest edit that the member can still undo.
- * @property {{ date: string, isLogged: boolean, flow: string | null }[]} undoChanges
- * @property {{ startDate: string, gapDates: string[] } | null} earlyStart
+ * What the latest period edit left to offer. `earlyStart` is the result of `findEarlyStart` with
+ * the `undoChanges` that reverse the edit.
  */
+const initialState = { earlyStart: null, isResumeOffered: false };
 
 const cycleNoticeSlice = createSlice({
   name: 'cycleNotice',
-  initialState: { periodEdit: null, isResumeOffered: false },
+  initialState,
   reducers: {
-    setPeriodEdit(state, { payload }) {
-      state.periodEdit = payload;
+    cycleNoticesChanged(state, { payload }) {
+      Object.assign(state, payload);
     },
-    setResumeOffered(state, { payload }) {
-      state.isResumeOffered = payload;
-    },
-  },
-  selectors: {
-    selectPeriodEdit: state => state.periodEdit,
-    selectIsResumeOffered: state => state.isResumeOffered,
+    cycleNoticesCleared: () => initialState,
   },
 });
 
-export const { setPeriodEdit, setResumeOffered } = cycleNoticeSlice.actions;
-export const { selectPeriodEdit, selectIsResumeOffered } = cycleNoticeSlice.selectors;
 export const cycleNoticeReducer = cycleNoticeSlice.reducer;
+export const { cycleNoticesChanged, cycleNoticesCleared } = cycleNoticeSlice.actions;

@@ -5,6 +5,7 @@ import {
   getDayDifference,
   isValidDate,
   listDates,
+  listMonthDates,
   toDayNumber,
 } from '../../../src/domain/dates.js';
 
@@ -51,3 +52,11 @@ test.each(['2026-02-29', '2026-13-01', '2026-3-1', '2026-03-01T00:00', '', null,
     expect(isValidDate(value)).toBe(false);
   }
 );
+
+test.each([
+  ['2026-02', 28],
+  ['2028-02', 29],
+  ['2026-12', 31],
+])('lists the dates of %s', (month, expectedCount) => {
+  expect(listMonthDates(month)).toEqual(listDates(`${month}-01`, `${month}-${expectedCount}`));
+});

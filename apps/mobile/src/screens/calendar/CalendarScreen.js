@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Chip } from '../../components/Chip.js';
+import { CycleNotices } from '../../components/CycleNotices.js';
+import { ListGroup } from '../../components/ListGroup.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Screen } from '../../components/Screen.js';
+import { TabHeader } from '../../components/TabHeader.js';
+import { Text } from '../../components/Text.js';
+import { getMonth } from '../../domain/dates.js';
+import { selectForecast, selectHasCycleData } from '../../store/memberSelectors.js';
+import { FirstSyncState } from '../../components/FirstSyncState.js';
+import { describeAverage } from './calendarWording.js';
+import { DaySheet } from './DaySheet.js';
+import { MonthCard } from './MonthCard.js';
+import { NextStartCard } from './NextStartCard.js';
+import { PendingChangesLine } from './PendingChangesLine.js';
+
+export function CalendarScreen({ navigation }) {
+  const forecast = useSelector(selectForecast);
+  const hasCycleData = useSelector(selectHasCycleData);
+  // Null follows today, so that the grid moves on by itself when a month ends.
+  const [browsedMonth, setBrowsedMonth] = useState(null);
+  const [selectedDate, setSelectedDate] = useState(null);
+  const currentMonth = getMonth(forecast.today);
+  const month = browsedMonth ?? currentMonth;
+
+  const todayButton = month !== currentMonth && (
+    <Chip label="Today" aria-label="Back to today" onPress={() => setBrowsedMonth(null)} />
+  );
+  const header = <TabHeader title="Calendar" actions={todayButton} />;
+
+  if (!hasCycleData) {
+    return (
+      <Screen header={header}>
+        <FirstSyncState />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      {!selectedDate && <CycleNotices />}
+      <MonthCard
+        month={month}
+        onMonthChange={nextMonth => setBrowsedMonth(nextMonth === currentMonth ? null : nextMonth)}
+        onDayPress={setSelectedDate}
+      />
+      <PendingChangesLine />
+      <NextStartCard />
+      <ListGroup>
+        <ListRow
+          icon="sync-outline"
+          title="Your cycles"
+          value={describeAverage(forecast).summary}
+          onPress={() => navigation.navigate('CycleHistory')}
+        />
+        <ListRow
+          icon="create-outline"
+          title="Edit period dates"
+          onPress={() => navigation.navigate('EditPeriodDates', { month })}
+        />
+      </ListGroup>
+      <Text variant="caption" color="textMuted" align="center">
+        These dates are estimates, and not a way to prevent pregnancy.
+      </Text>
+      {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
+    </Screen>
+  );
+}
