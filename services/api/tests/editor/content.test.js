@@ -141,7 +141,9 @@ for (const type of ['hints', 'prompts']) {
     test('refuses to create a published item with a blocked term', async () => {
       const response = await postItem(type, createTextInput({ text, status: 'published' }));
       assert.equal(response.statusCode, 422);
-      assert.deepEqual(response.json().fields, { text: '“disease” is on the blocked list.' });
+      assert.deepEqual(response.json().fields, {
+        text: '“disease” is on the blocked list. Reword it to publish.',
+      });
     });
 
     test('refuses to publish a draft with a blocked term', async () => {

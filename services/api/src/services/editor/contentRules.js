@@ -18,7 +18,9 @@ function assertNoBlockedTerms(item) {
   if (warnings.length > 0) {
     const terms = warnings.map(warning => `"${warning.term}"`).join(', ');
     throw new ApiError(422, 'blocked_term', `Published text must not contain ${terms}`, {
-      fields: { text: warnings.map(warning => warning.message).join(' ') },
+      fields: {
+        text: `${warnings.map(warning => warning.message).join(' ')} Reword it to publish.`,
+      },
     });
   }
 }

@@ -1,0 +1,6 @@
+import { createObjectSchema } from './common.js';
+
+export const timeZoneSchema = {
+  $id: 'TimeZone',
+  ...createObjectSchema({ name: { type: 'string' }, description: { type: 'string' } }),
+};
