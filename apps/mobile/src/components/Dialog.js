@@ -1,0 +1,72 @@
+import { ScrollView, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { corners, motion, sizes, spacing } from '../../styles/index.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { createThemedStyles } from '../hooks/useTheme.js';
+import { Button } from './Button.js';
+import { Overlay } from './Overlay.js';
+import { Text } from './Text.js';
+
+/** A question with two answers. `children` go between the message and the buttons. */
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isLoading,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const styles = useStyles();
+  useAnnouncement(isVisible ? title : null);
+  if (!isVisible) return null;
+
+  return (
+    <Overlay onClose={onCancel} style={styles.overlay}>
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        entering={FadeIn.duration(motion.fastDurationMs)}
+        exiting={FadeOut.duration(motion.fastDurationMs)}
+        style={styles.dialog}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          {message && (
+            <Text color="textMuted" align="center">
+              {message}
+            </Text>
+          )}
+          {children}
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="text" onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  dialog: {
+    ...corners.hero,
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    maxHeight: '85%',
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  actions: { gap: spacing.xs, marginTop: spacing.md },
+}));

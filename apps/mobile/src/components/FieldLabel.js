@@ -1,0 +1,9 @@
+import { Text } from './Text.js';
+
+export function FieldLabel({ children }) {
+  return (
+    <Text variant="label" weight="medium" color="textMuted">
+      {children}
+    </Text>
+  );
+}
