@@ -1,0 +1,9 @@
+export function createFakeAppearance() {
+  const appearance = {
+    scheme: 'system',
+    setScheme(scheme) {
+      appearance.scheme = scheme;
+    },
+  };
+  return appearance;
+}

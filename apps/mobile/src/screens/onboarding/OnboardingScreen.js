@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { DEFAULT_CYCLE_SETTINGS } from '../../domain/constants.js';
+import { useSession } from '../../hooks/useSession.js';
+import { completeOnboarding } from '../../store/memberEdits.js';
+import { StartDateStep } from './StartDateStep.js';
+import { UsualLengthsStep } from './UsualLengthsStep.js';
+
+export function OnboardingScreen() {
+  const dispatch = useDispatch();
+  const { endSession } = useSession();
+  const [isOnLastStep, setIsOnLastStep] = useState(false);
+  const [answers, setAnswers] = useState({ ...DEFAULT_CYCLE_SETTINGS, startDate: null });
+  const changeAnswers = changes => setAnswers({ ...answers, ...changes });
+
+  useEffect(() => {
+    if (!isOnLastStep) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOnLastStep(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOnLastStep]);
+
+  if (isOnLastStep) {
+    return (
+      <UsualLengthsStep
+        answers={answers}
+        onChange={changeAnswers}
+        onFinish={() => dispatch(completeOnboarding(answers))}
+        onBack={() => setIsOnLastStep(false)}
+      />
+    );
+  }
+  return (
+    <StartDateStep
+      startDate={answers.startDate}
+      onChange={startDate => changeAnswers({ startDate })}
+      onContinue={() => setIsOnLastStep(true)}
+      onBack={() => endSession('signedOut')}
+    />
+  );
+}
