@@ -28,6 +28,7 @@ function createProject(platform, testDirectories) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/nativeMocks.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/testingLibrarySetup.js'],
   };
 }
 

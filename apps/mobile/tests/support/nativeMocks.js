@@ -1,7 +1,8 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
-  // The library's mock omits this hook.
+  // The library's mock omits these two.
+  LayoutAnimationConfig: ({ children }) => children,
   useReducedMotion: jest.fn(() => false),
 }));
 jest.mock('react-native-keyboard-controller', () =>
