@@ -4,4 +4,5 @@ if (!process.env.DATABASE_URL) {
   throw new Error('DATABASE_URL is required');
 }
 
-export default createKnexConfig({ url: process.env.DATABASE_URL });
+// A migration of a large table may take longer than any request should.
+export default createKnexConfig({ url: process.env.DATABASE_URL, statementTimeoutMs: 0 });

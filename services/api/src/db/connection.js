@@ -12,14 +12,19 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // pg reads $USER, which containers and service managers often leave unset.
 pg.defaults.user ??= userInfo().username;
 
-export function createKnexConfig({ url, poolSize = 10 }) {
+export function createKnexConfig({
+  url,
+  poolSize = 10,
+  statementTimeoutMs = STATEMENT_TIMEOUT_MS,
+}) {
   return {
     client: 'pg',
     connection: {
       connectionString: url,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      statement_timeout: STATEMENT_TIMEOUT_MS,
+      statement_timeout: statementTimeoutMs,
       keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     },
     pool: { min: 0, max: poolSize },
     acquireConnectionTimeout: 2 * CONNECTION_TIMEOUT_MS,
@@ -32,7 +37,7 @@ export function createKnexConfig({ url, poolSize = 10 }) {
   };
 }
 
-/** @param {{ url: string, poolSize?: number }} options */
+/** @param {{ url: string, poolSize?: number, statementTimeoutMs?: number }} options */
 export function createDatabase(options) {
   return knex(createKnexConfig(options));
 }

@@ -1,6 +1,7 @@
 import fastifyPlugin from 'fastify-plugin';
-import { isDatabaseUnavailableError } from '../db/errors.js';
+import { isDatabaseUnavailableError, isMissingUserError } from '../db/errors.js';
 import { ApiError } from '../errors.js';
+import { createAccountDeletedError } from '../services/sessions.js';
 
 const MAX_FIELD_ERROR_COUNT = 50;
 const CLIENT_ERROR_CODES = {
@@ -35,6 +36,9 @@ export function toApiError(error) {
   if (error.statusCode >= 400 && error.statusCode < 500 && error.code?.startsWith('FST_')) {
     const code = CLIENT_ERROR_CODES[error.statusCode] ?? 'invalid_request';
     return new ApiError(error.statusCode, code, error.message);
+  }
+  if (isMissingUserError(error)) {
+    return createAccountDeletedError();
   }
   if (isDatabaseUnavailableError(error)) {
     return new ApiError(503, 'service_unavailable', 'A required service is unavailable');

@@ -28,8 +28,9 @@ export function createTestDatabaseUrl() {
  * @param {Record<string, string>} [options.settings] Environment variables to override.
  * @param {object} [options.adapters] Adapters to use in place of the fakes.
  * @param {boolean} [options.isSeeded] Whether to load the launch content.
+ * @param {(app: object) => void} [options.configureApp] Runs before the app is ready.
  */
-export async function createTestApp({ settings, adapters, isSeeded = false } = {}) {
+export async function createTestApp({ settings, adapters, isSeeded = false, configureApp } = {}) {
   const config = loadConfig({
     ...DEV_SETTINGS,
     DATABASE_URL: createTestDatabaseUrl(),
@@ -60,6 +61,7 @@ export async function createTestApp({ settings, adapters, isSeeded = false } = {
     if (isSeeded) {
       await database.seed.run();
     }
+    configureApp?.(app);
     return await app.ready();
   } catch (error) {
     await app.close();
