@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import Fastify from 'fastify';
-import { logSerializers } from './logging.js';
+import { createLoggingOptions } from './logging.js';
 import { sendError } from './plugins/errors.js';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -18,7 +18,7 @@ export function registerDirectory(app, directoryUrl) {
  */
 export function buildApp({ config, database, adapters }) {
   const app = Fastify({
-    logger: { level: config.logLevel, serializers: logSerializers },
+    ...createLoggingOptions(config.logLevel),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,

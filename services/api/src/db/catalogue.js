@@ -1,3 +1,5 @@
+import { ENTITLEMENT_COLUMNS_SQL } from './entitlements.js';
+
 const CONTENT_COLUMNS = { id: 'id', status: 'status', version: 'version' };
 
 /** For each catalogue table, API field name to column name; usable in `select` and `returning`. */
@@ -37,12 +39,18 @@ export function listPublishedItems(database, tableName) {
     .select(CATALOGUE_COLUMNS[tableName]);
 }
 
-export async function getCatalogueRevision(database, tableName) {
-  const { revision } = await database('catalogue_revisions')
-    .where({ table_name: tableName })
-    .first('revision')
-    .options({ name: 'get_catalogue_revision' });
-  return revision;
+/** Resolves with the two inputs of a list's ETag in one round trip: every launch asks for them. */
+export async function findRevisionAndEntitlement(database, tableName, userId) {
+  const { rows } = await database
+    .raw(
+      `SELECT revision, ${ENTITLEMENT_COLUMNS_SQL}
+       FROM catalogue_revisions LEFT JOIN entitlements ON user_id = ?
+       WHERE table_name = ?`,
+      [userId, tableName]
+    )
+    .options({ name: 'find_revision_and_entitlement' });
+  const { revision, ...entitlement } = rows[0];
+  return { revision, entitlement: entitlement.status ? entitlement : undefined };
 }
 
 export async function insertMissingItems(database, tableName, items) {

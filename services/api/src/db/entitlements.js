@@ -1,7 +1,10 @@
+export const ENTITLEMENT_COLUMNS_SQL =
+  'plan, status, expires_at AS "expiresAt", will_renew AS "willRenew", source';
+
 export function findEntitlement(database, userId) {
   return database('entitlements')
     .where({ user_id: userId })
-    .first('plan', 'status', 'expires_at as expiresAt', 'will_renew as willRenew', 'source')
+    .first(database.raw(ENTITLEMENT_COLUMNS_SQL))
     .options({ name: 'find_entitlement' });
 }
 

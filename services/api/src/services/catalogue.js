@@ -1,5 +1,5 @@
-import { getCatalogueRevision, listPublishedItems } from '../db/catalogue.js';
-import { getAccess } from './access.js';
+import { findRevisionAndEntitlement, listPublishedItems } from '../db/catalogue.js';
+import { computeAccess } from './access.js';
 
 /** For each list: the capability that opens its premium items, and a locked account's view. */
 const LIST_RULES = {
@@ -16,24 +16,18 @@ const LIST_RULES = {
   prompts: { capability: 'prompts', presentItems: (prompts, isOpen) => (isOpen ? prompts : []) },
 };
 
-async function isCapabilityOpen(context, userId, capability) {
-  return capability === null || (await getAccess(context, userId)).capabilities[capability].isOpen;
-}
-
 /**
  * Resolves with the ETag of a list as this user sees it, and a function that loads its items.
  * The revision is read first, so an ETag is never newer than the items sent with it.
  * @param {'practices' | 'hints' | 'prompts'} listName
  */
-export async function openCatalogueList(context, userId, listName) {
+export async function openCatalogueList({ database, adapters }, userId, listName) {
   const { capability, presentItems } = LIST_RULES[listName];
-  const [revision, isOpen] = await Promise.all([
-    getCatalogueRevision(context.database, listName),
-    isCapabilityOpen(context, userId, capability),
-  ]);
+  const { revision, entitlement } = await findRevisionAndEntitlement(database, listName, userId);
+  const { capabilities } = computeAccess(entitlement, adapters.clock.now());
+  const isOpen = capability === null || capabilities[capability].isOpen;
   return {
     etag: `"${revision}-${isOpen ? 'open' : 'locked'}"`,
-    loadItems: async () =>
-      presentItems(await listPublishedItems(context.database, listName), isOpen),
+    loadItems: async () => presentItems(await listPublishedItems(database, listName), isOpen),
   };
 }
