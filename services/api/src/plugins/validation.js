@@ -22,12 +22,17 @@ async function registerValidation(app) {
     (httpPart === 'body' ? bodyAjv : urlAjv).compile(schema)
   );
 
-  // HTTP clients commonly send a JSON content type on a PUT or DELETE that has no body.
+  // HTTP clients commonly send a default content type on a PUT or DELETE that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done)
   );
+  app.addContentTypeParser('*', { parseAs: 'string' }, async (request, body) => {
+    if (body !== '') {
+      throw new ApiError(415, 'unsupported_media_type', 'Content-Type must be application/json');
+    }
+  });
 
   app.addHook('preValidation', async request => {
     if (containsInvalidText([request.body, request.query, request.params])) {

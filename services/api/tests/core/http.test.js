@@ -33,17 +33,19 @@ test('does not coerce null to false', async () => {
   assert.deepEqual(response.json().fields, { wantsEventUpdates: 'must be boolean' });
 });
 
-test('accepts a JSON content type on a request without a body', async () => {
-  const user = await createTestUser(app);
+for (const contentType of ['application/json', 'application/x-www-form-urlencoded']) {
+  test(`accepts the content type ${contentType} on a request without a body`, async () => {
+    const user = await createTestUser(app);
 
-  const response = await app.inject({
-    method: 'DELETE',
-    url: '/v1/auth/sessions/current',
-    headers: { ...user.headers, 'content-type': 'application/json' },
+    const response = await app.inject({
+      method: 'DELETE',
+      url: '/v1/auth/sessions/current',
+      headers: { ...user.headers, 'content-type': contentType },
+    });
+
+    assert.equal(response.statusCode, 204);
   });
-
-  assert.equal(response.statusCode, 204);
-});
+}
 
 test('forbids caching of member data', async () => {
   const user = await createTestUser(app);
