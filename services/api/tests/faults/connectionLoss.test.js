@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { after, before, test } from 'node:test';
-import { startProductionProcess } from '../support/serverProcess.js';
+import { sendRequest, startProductionProcess } from '../support/serverProcess.js';
 import { startSyncWriters } from '../support/syncWriters.js';
 import { createTestApp, createTestUser } from '../support/testApp.js';
 
@@ -24,10 +24,11 @@ async function startDatabaseProxy(databaseUrl) {
     pipeline(socket, target, socket, () => sockets.delete(socket));
   });
   await once(proxyServer.listen(0, '127.0.0.1'), 'listening');
-  const host = `127.0.0.1:${proxyServer.address().port}`;
+  const proxyPort = proxyServer.address().port;
   return {
-    url: Object.assign(new URL(databaseUrl), { host }).href,
+    url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${proxyPort}` }).href,
     dropConnections: () => sockets.forEach(socket => socket.destroy()),
+    reopen: () => once(proxyServer.listen(proxyPort, '127.0.0.1'), 'listening'),
     close: () => proxyServer.close(),
   };
 }
@@ -69,3 +70,13 @@ for (const [cause, interrupt] of Object.entries({
     assert.deepEqual([...writers.failureStatuses], [503]);
   });
 }
+
+test('fails the health check while connections are refused, and passes it afterwards', async () => {
+  proxy.close();
+  proxy.dropConnections();
+  const duringOutage = await sendRequest(`${server.url}/health`);
+  await proxy.reopen();
+  const afterOutage = await sendRequest(`${server.url}/health`);
+
+  assert.deepEqual([duringOutage.status, afterOutage.status], [503, 200]);
+});
