@@ -129,6 +129,10 @@ function parseVendor(settings, vendor) {
  */
 export function loadConfig(environment) {
   const settings = parseSettings(environment);
+  const malformedNames = ['PUBLIC_URL', 'SMTP_URL'].filter(name => !URL.canParse(settings[name]));
+  if (malformedNames.length > 0) {
+    throw new ConfigError(malformedNames.map(name => `${name} must be a valid URL`));
+  }
   return {
     host: settings.HOST,
     port: settings.PORT,

@@ -6,6 +6,8 @@ const DEFAULT_TIMEOUT_MS = 8000;
 export function createSmtpMailer({ smtpUrl, from, timeoutMs = DEFAULT_TIMEOUT_MS }) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
+    // Without this, a server that offers no STARTTLS would receive the password in plain text.
+    requireTLS: new URL(smtpUrl).username !== '',
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,

@@ -43,3 +43,11 @@ test('rejects when the server refuses service', async t => {
 
   await assert.rejects(createSmtpMailer({ smtpUrl, from }).send(mail), { responseCode: 554 });
 });
+
+test('refuses to log in to a server without TLS', async t => {
+  const inbox = await startMailInbox();
+  t.after(() => inbox.close());
+  const smtpUrl = inbox.smtpUrl.replace('//', '//user:password@');
+
+  await assert.rejects(createSmtpMailer({ smtpUrl, from }).send(mail), { code: 'ETLS' });
+});

@@ -26,6 +26,13 @@ test('names an invalid setting without its value', () => {
   );
 });
 
+test('names an SMTP_URL whose password is not percent-encoded', () => {
+  assert.throws(
+    () => loadConfig({ ...REQUIRED_SETTINGS, SMTP_URL: 'smtps://user:a/b@mail.ritu.test' }),
+    /SMTP_URL must be a valid URL/
+  );
+});
+
 test('trusts no proxy and no origin by default', () => {
   const { trustedProxies, corsOrigins } = loadConfig(REQUIRED_SETTINGS);
 
