@@ -47,7 +47,7 @@ after(async () => {
 function terminateBackends() {
   return app.database.raw(
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-     WHERE datname = current_database() AND pid <> pg_backend_pid()`
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`
   );
 }
 

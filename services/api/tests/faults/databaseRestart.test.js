@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { createClock } from '../../src/adapters/clock.js';
 import { createDatabase } from '../../src/db/connection.js';
-import { findMissingRequirement, startPostgresCluster } from '../support/postgresCluster.js';
+import { findPostgresDirectory, startPostgresCluster } from '../support/postgresCluster.js';
 import { sendRequest, startProductionProcess } from '../support/serverProcess.js';
 import { startSyncWriters } from '../support/syncWriters.js';
 import { createTestUser } from '../support/testApp.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const skip = findMissingRequirement() ?? false;
+const skip = !findPostgresDirectory() && 'initdb and postgres are not installed';
 
 describe('when PostgreSQL crashes and restarts', { skip }, () => {
   let cluster;

@@ -1,8 +1,8 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
-import { devNull, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { createDatabaseIfMissing } from '../../dev/databaseAdmin.js';
@@ -12,20 +12,12 @@ import { waitUntil } from './waitUntil.js';
 const DEBIAN_ROOT = '/usr/lib/postgresql';
 
 /** The directory of PostgreSQL's server programs, or undefined when they are not installed. */
-function findPostgresDirectory() {
+export function findPostgresDirectory() {
   const debianVersions = existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT) : [];
   return [
     ...debianVersions.map(version => join(DEBIAN_ROOT, version, 'bin')),
     ...process.env.PATH.split(delimiter),
   ].find(directory => ['initdb', 'postgres'].every(name => existsSync(join(directory, name))));
-}
-
-/** Why this machine cannot run a temporary cluster, or null when it can. */
-export function findMissingRequirement() {
-  if (!findPostgresDirectory()) {
-    return 'initdb and postgres are not installed';
-  }
-  return statSync(devNull).isCharacterDevice() ? null : `initdb needs ${devNull} to be a device`;
 }
 
 /** PostgreSQL refuses to run as root. */
