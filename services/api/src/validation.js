@@ -1,6 +1,8 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 
+const MAX_VALUE_COUNT = 10_000;
+
 // The stock formats accept values that PostgreSQL or Date refuses: "urn:uuid:" prefixes, the year
 // 0000, leap seconds and offsets beyond 14 hours.
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -31,18 +33,23 @@ export function createAjv(options) {
   return ajv;
 }
 
-/** Whether any string in `root` has a NUL or an unpaired surrogate, which PostgreSQL refuses. */
-export function containsInvalidText(root) {
-  // Iterative, because the nesting depth is the client's choice.
-  const pendingValues = [root];
-  while (pendingValues.length > 0) {
-    const value = pendingValues.pop();
+/**
+ * Checks what no route's schema expresses: text that PostgreSQL refuses, and a number of values
+ * that would make collecting every schema error slow.
+ * @returns {string | null} A description of the first problem.
+ */
+export function findInputProblem(root) {
+  // Iterative, because the nesting depth is the client's choice. The loop also visits added values.
+  const values = [root];
+  for (const value of values) {
     if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
-      return true;
+      return 'Text must be valid Unicode without NUL';
     }
-    if (typeof value === 'object' && value !== null) {
-      Object.values(value).forEach(child => pendingValues.push(child));
+    const children = typeof value === 'object' && value !== null ? Object.values(value) : [];
+    if (values.length + children.length > MAX_VALUE_COUNT) {
+      return `A request must hold at most ${MAX_VALUE_COUNT} values`;
     }
+    values.push(...children);
   }
-  return false;
+  return null;
 }

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import fastifyPlugin from 'fastify-plugin';
 import { ApiError } from '../errors.js';
-import { containsInvalidText, createAjv } from '../validation.js';
+import { createAjv, findInputProblem } from '../validation.js';
 
 const SCHEMA_DIRECTORY = new URL('../schemas/', import.meta.url);
 
@@ -35,8 +35,9 @@ async function registerValidation(app) {
   });
 
   app.addHook('preValidation', async request => {
-    if (containsInvalidText([request.body, request.query, request.params])) {
-      throw new ApiError(400, 'invalid_request', 'Text must be valid Unicode without NUL');
+    const problem = findInputProblem([request.body, request.query, request.params]);
+    if (problem) {
+      throw new ApiError(400, 'invalid_request', problem);
     }
   });
 }

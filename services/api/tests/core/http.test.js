@@ -47,6 +47,14 @@ for (const contentType of ['application/json', 'application/x-www-form-urlencode
   });
 }
 
+test('refuses more than 10,000 values before validating them', async () => {
+  const user = await createTestUser(app);
+
+  const response = await user.request('POST', '/v1/sync', { operations: Array(10_001).fill({}) });
+
+  assert.equal(response.json().message, 'A request must hold at most 10000 values');
+});
+
 test('forbids caching of member data', async () => {
   const user = await createTestUser(app);
 

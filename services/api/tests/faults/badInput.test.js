@@ -52,10 +52,8 @@ for (const operation of listApiOperations(app)) {
     test(`${operation.name} refuses malformed and oversized bodies`, async () => {
       const { user, example } = await prepareOperation(operation);
       const request = toHttpRequest(operation, example, user);
-      // A route without a body schema ignores any well-formed JSON.
-      const cases = MALFORMED_BODIES.filter(({ body }) => operation.requestBody || body[0] !== '[');
 
-      for (const { body, contentType = 'application/json', expectedStatus } of cases) {
+      for (const { body, contentType = 'application/json', expectedStatus } of MALFORMED_BODIES) {
         const headers = { ...request.headers, 'content-type': contentType };
         const response = await app.inject({ ...request, headers, body });
         assert.equal(response.statusCode, expectedStatus, body.slice(0, 20));
