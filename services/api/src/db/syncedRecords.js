@@ -98,5 +98,13 @@ export async function upsertRecords(database, { userId, type, records, afterVers
     version: afterVersion + index + 1,
   }));
   const keyColumns = keyField ? ['user_id', columns[keyField]] : ['user_id'];
-  await database(tableName).insert(rows).onConflict(keyColumns).merge();
+  const columnNames = Object.keys(rows[0]);
+  // One JSON parameter is much cheaper to build and plan than thousands of bound values.
+  await database.raw(
+    `INSERT INTO ${tableName} (${columnNames})
+     SELECT ${columnNames} FROM json_populate_recordset(NULL::${tableName}, ?)
+     ON CONFLICT (${keyColumns})
+     DO UPDATE SET ${columnNames.map(name => `${name} = excluded.${name}`)}`,
+    [JSON.stringify(rows)]
+  );
 }

@@ -92,9 +92,7 @@ async function pushOperations(database, { user, operations, now }) {
  * Every version up to `version` is committed, because versions are assigned under the user's row
  * lock. A record that is rewritten during the read moves above the range and arrives next time.
  */
-async function pullChanges(database, { userId, cursor, version }) {
-  // A cursor ahead of the user's version comes from before a database restore: start again.
-  const afterVersion = cursor > version ? 0 : cursor;
+async function pullChanges(database, { userId, afterVersion, version }) {
   const throughVersion = Math.min(version, afterVersion + MAX_CHANGE_COUNT);
   const changes =
     afterVersion === throughVersion
@@ -107,7 +105,9 @@ async function pullChanges(database, { userId, cursor, version }) {
 export async function syncRecords({ database, adapters }, user, { cursor, operations }) {
   const now = adapters.clock.now();
   const { version, results } = await pushOperations(database, { user, operations, now });
-  const page = await pullChanges(database, { userId: user.id, cursor: cursor ?? 0, version });
+  // A cursor ahead of the version before this push predates a database restore: start again.
+  const afterVersion = cursor > user.syncVersion ? 0 : (cursor ?? 0);
+  const page = await pullChanges(database, { userId: user.id, afterVersion, version });
   return { ...page, results, serverTime: new Date(now) };
 }
 

@@ -49,6 +49,12 @@ test('starts again when the cursor is ahead of the server', async () => {
   assert.deepEqual(listDates(await sendSync(user, [], 900)), ['2026-03-01']);
 });
 
+test('starts again when only the pushed operations catch up with the cursor', async () => {
+  const user = await createTestUser(app);
+
+  assert.equal(listDates(await sendSync(user, createBatch(0, 3), 2)).length, 3);
+});
+
 test('skips no change while other phones are writing', async () => {
   const user = await createTestUser(app);
   let isWriting = true;
