@@ -39,7 +39,7 @@ export const sizes = {
   banner: 168,
   medallion: 200,
   medallionCompact: 132,
-  messageMaxWidth: 288,
+  messageMaxWidth: 272,
   dialogMaxWidth: 400,
   contentMaxWidth: 560,
   /** Windows shorter or narrower than these use the compact layout. */

@@ -1,13 +1,14 @@
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { corners } from '../../styles/index.js';
 import { ErrorState } from './ErrorState.js';
 import { Skeleton, SkeletonList } from './Skeleton.js';
+import { createThemedStyles } from '../hooks/useTheme.js';
 import { selectSyncError } from '../store/statusSlice.js';
 import { syncNow } from '../store/sync.js';
 
 /** Stands in for a screen on a new phone until the member's history has arrived. */
 export function FirstSyncState() {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const syncError = useSelector(selectSyncError);
 
@@ -28,6 +29,6 @@ export function FirstSyncState() {
   );
 }
 
-const styles = StyleSheet.create({
-  scene: { ...corners.hero, flexGrow: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  scene: { ...corners.hero, flexGrow: 1, backgroundColor: colors.cardInset },
+}));

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { createElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -42,13 +42,8 @@ export function MonthGrid({
     onDayPressRef.current = onDayPress;
   });
   const renderDay = useCallback(
-    ({ date: { dateString }, marking }) => (
-      <DayComponent
-        date={dateString}
-        marking={marking}
-        onPress={() => onDayPressRef.current(dateString)}
-      />
-    ),
+    ({ date: { dateString: date }, marking }) =>
+      createElement(DayComponent, { date, marking, onPress: () => onDayPressRef.current(date) }),
     [DayComponent]
   );
 

@@ -22,6 +22,16 @@ function toApiError({ response, message }) {
   return new ApiError({ ...body, status: response.status });
 }
 
+/** A Wi-Fi login page answers 200 in the API's stead, and must not be cached as its data. */
+function rejectNonJsonResponse(response) {
+  if (typeof response.data !== 'string' || response.data === '') return response;
+  throw new ApiError({
+    status: null,
+    code: NETWORK_ERROR_CODE,
+    message: `The response to ${response.config.url} is not JSON`,
+  });
+}
+
 /**
  * Creates the HTTP client of one session. The token is fixed, so a request that one account
  * started can never be sent or retried as another.
@@ -36,7 +46,7 @@ export function createApiClient({ apiUrl, httpAdapter, token, onError }) {
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
-  client.interceptors.response.use(undefined, axiosError => {
+  client.interceptors.response.use(rejectNonJsonResponse, axiosError => {
     const error = toApiError(axiosError);
     onError?.(error);
     throw error;

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { listDates } from '../../src/domain/dates.js';
 import { press } from '../support/interactions.js';
 import { launchSignedIn } from '../support/launchApp.js';
@@ -93,4 +94,16 @@ test('shows the day and the practice from the cache when no request is answered'
 
   expect(await screen.findByText('Day 11 · Follicular')).toBeOnTheScreen();
   expect(getPracticeLabel()).toBe(expectedLabel);
+});
+
+test('the back button closes a sheet before anything else', async () => {
+  await launchSignedIn(server);
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await press('How is your energy?');
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  const isHandled = await act(async () => handleBackPress());
+
+  expect(isHandled).toBe(true);
+  expect(screen.queryByRole('radio')).toBeNull();
 });

@@ -40,6 +40,14 @@ async function startApiServer() {
   const { url } = await waitForMessage(child, message => 'url' in message);
   const request = createRequestFunction(url);
 
+  async function callHost(methodName, ...parameters) {
+    const callId = randomUUID();
+    child.send({ callId, methodName, parameters });
+    const { result, errorMessage } = await waitForMessage(child, reply => reply.callId === callId);
+    if (errorMessage) throw new Error(errorMessage);
+    return result;
+  }
+
   return {
     url,
     request,
@@ -56,16 +64,9 @@ async function startApiServer() {
     },
 
     /** Resolves with the rows of `sql`, whose placeholders are `?`. */
-    async query(sql, bindings = []) {
-      const queryId = randomUUID();
-      child.send({ queryId, sql, bindings });
-      const { rows, errorMessage } = await waitForMessage(
-        child,
-        reply => reply.queryId === queryId
-      );
-      if (errorMessage) throw new Error(errorMessage);
-      return rows;
-    },
+    query: (sql, bindings = []) => callHost('query', sql, bindings),
+
+    readLogLines: () => callHost('readLogLines'),
 
     async stop() {
       child.disconnect();

@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 import FollicularDark from '../../../assets/scenes/follicular-dark.svg';
@@ -20,6 +21,8 @@ const DRAWINGS = {
 /** The phase's landscape behind `children`, cropped from the bottom centre to fill `style`. */
 export function Scene({ phase, style, children, ...viewProps }) {
   const { scheme } = useTheme();
+  // assets/scenes/.svgrrc derives the sky gradient's id from this, so no two drawings share one.
+  const drawingId = `${useId().replace(/\W/g, '')}-${phase}`;
   const Drawing = DRAWINGS[phase ?? 'follicular'][scheme];
 
   return (
@@ -32,7 +35,7 @@ export function Scene({ phase, style, children, ...viewProps }) {
           style={StyleSheet.absoluteFill}
           aria-hidden
         >
-          <Drawing width="100%" height="100%" />
+          <Drawing id={drawingId} width="100%" height="100%" />
         </Animated.View>
       </LayoutAnimationConfig>
       {children}
