@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { corners, sizes, spacing } from '../../../styles/index.js';
+import { corners, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { DateField } from '../../components/DateField.js';
@@ -14,6 +14,7 @@ import {
 } from '../../domain/exportRange.js';
 import { formatCount } from '../../domain/labels.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { HORIZON_PADDING } from './PaywallHero.js';
 
 const PRESETS = [1, 3, MAX_EXPORT_MONTH_COUNT].map(monthCount => ({
   value: monthCount,
@@ -76,5 +77,5 @@ export function ExportForm({ options: { range, includesPhotos }, today, onChange
 }
 
 const styles = StyleSheet.create({
-  cover: { ...corners.hero, padding: spacing.lg, paddingBottom: sizes.medallionCompact },
+  cover: { ...corners.hero, padding: spacing.lg, paddingBottom: HORIZON_PADDING },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
@@ -6,21 +6,15 @@ import { Header } from '../../components/Header.js';
 import { Text } from '../../components/Text.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 
-// The hills' height as a share of the scene's width. Text stays above them.
-const HILL_HEIGHT_RATIO = 0.34;
-const COMPACT_HILL_HEIGHT_RATIO = 0.3;
+/** The height of the scene's hills and sun, as a share of its width. Text stays above them. */
+export const HORIZON_PADDING = '35%';
 
 export function PaywallHero({ trailing }) {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
-  const paddingBottom = width * (isCompact ? COMPACT_HILL_HEIGHT_RATIO : HILL_HEIGHT_RATIO);
 
   return (
-    <Scene
-      phase="luteal"
-      style={[styles.scene, { paddingTop: insets.top + spacing.xs, paddingBottom }]}
-    >
+    <Scene phase="luteal" style={[styles.scene, { paddingTop: insets.top + spacing.xs }]}>
       <Header backType="close" trailing={trailing} />
       <View style={styles.titles}>
         <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
@@ -33,6 +27,12 @@ export function PaywallHero({ trailing }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { ...corners.hero, borderTopLeftRadius: 0, borderTopRightRadius: 0, flexGrow: 1 },
+  scene: {
+    ...corners.hero,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+    flexGrow: 1,
+    paddingBottom: HORIZON_PADDING,
+  },
   titles: { paddingHorizontal: spacing.base },
 });

@@ -40,7 +40,7 @@ export function PdfExportScreen({ navigation }) {
       <Screen header={header}>
         <EmptyState
           title="Export is part of Ritu Plus"
-          message="Turn your cycles and notes into a PDF to keep. Your notes stay open in the journal either way."
+          message="Turn your cycles and notes into a PDF to keep. Your journal always stays open."
           action={{
             label: 'Unlock with Plus',
             icon: 'lock-closed-outline',

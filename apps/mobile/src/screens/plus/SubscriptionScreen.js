@@ -23,12 +23,12 @@ import { refreshRemoteData } from '../../store/remoteData.js';
 import { selectRefreshError } from '../../store/statusSlice.js';
 import { PLUS_FEATURES } from './plusFeatures.js';
 
-function FeatureRow({ feature: { capability, icon, title } }) {
+function FeatureRow({ feature: { capability, icon, title, statusTitle = title } }) {
   const isOpen = useSelector(state => selectHasCapability(state, capability));
   const badge = isOpen
     ? { label: 'Open', icon: 'checkmark', tone: 'positive' }
     : { label: 'Locked', icon: 'lock-closed', tone: 'muted' };
-  return <ListRow icon={icon} title={title} trailing={<Badge {...badge} />} />;
+  return <ListRow icon={icon} title={statusTitle} trailing={<Badge {...badge} />} />;
 }
 
 function PlanCard({ plan, status: { isSubscribed, title, detail } }) {

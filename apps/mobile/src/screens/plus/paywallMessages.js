@@ -8,7 +8,7 @@ export const STATUS_MESSAGES = {
   unavailable: {
     icon: 'storefront-outline',
     title: 'The store is out of reach',
-    message: 'Prices did not load. Please try again in a moment.',
+    message: 'The prices did not load. Please check your connection and try again.',
   },
   pending: {
     icon: 'hourglass-outline',
@@ -43,7 +43,7 @@ export const NOTICE_MESSAGES = {
   ownedByAnotherAccount: {
     title: 'This plan is on another account',
     message:
-      'The store account on this phone bought Ritu Plus for a different Ritu account. Sign in with that e-mail to use it.',
+      'The store account on this phone bought Ritu Plus for a different Ritu account. Sign in to that account to use it.',
   },
 };
 

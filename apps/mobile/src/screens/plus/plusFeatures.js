@@ -9,6 +9,8 @@ export const PLUS_FEATURES = [
     capability: 'prompts',
     icon: 'sparkles-outline',
     title: 'Reflective journal',
+    // Beside "Locked", the title would suggest that the journal itself is locked.
+    statusTitle: 'Reflective prompts',
     description: 'Prompts that follow your cycle',
   },
   {

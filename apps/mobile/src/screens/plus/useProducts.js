@@ -29,6 +29,7 @@ export function useProducts() {
     };
   }, [dispatch, isConnected, attemptCount]);
 
+  // A load that succeeded outweighs the phone's report of no connection.
   const status = isConnected || result.status === 'ready' ? result.status : 'offline';
   return { ...result, status, reload: () => setAttemptCount(count => count + 1) };
 }
