@@ -11,11 +11,16 @@ import {
 import { Banner } from './Banner.js';
 
 /** The early-start notice, or else the offer to resume tracking, or nothing. */
-export function CycleNoticeBanner({ isInset }) {
+export function CycleNoticeBanner({ isOnSheet }) {
   const dispatch = useDispatch();
   const { formatDayMonth } = useFormatters();
   const earlyStart = useSelector(selectEarlyStart);
   const isResumeOffered = useSelector(selectIsResumeOffered);
+
+  // A sheet has its own Dismiss, and the notice is still there on the screen behind it.
+  function createDismissHandler(changes) {
+    return isOnSheet ? undefined : () => dispatch(cycleNoticesChanged(changes));
+  }
 
   if (earlyStart) {
     const actions = [
@@ -29,8 +34,8 @@ export function CycleNoticeBanner({ isInset }) {
         icon="sync-outline"
         title={`A new cycle began on ${formatDayMonth(earlyStart.startDate)}`}
         actions={actions}
-        isInset={isInset}
-        onDismiss={() => dispatch(cycleNoticesChanged({ earlyStart: null }))}
+        isInset={isOnSheet}
+        onDismiss={createDismissHandler({ earlyStart: null })}
       />
     );
   }
@@ -41,8 +46,8 @@ export function CycleNoticeBanner({ isInset }) {
         icon="play-circle-outline"
         title="Would you like your estimates back?"
         actions={[{ label: 'Resume tracking', onPress: () => dispatch(resumeTracking()) }]}
-        isInset={isInset}
-        onDismiss={() => dispatch(cycleNoticesChanged({ isResumeOffered: false }))}
+        isInset={isOnSheet}
+        onDismiss={createDismissHandler({ isResumeOffered: false })}
       />
     );
   }

@@ -25,7 +25,7 @@ export function LateOptionsSheet({ isVisible, onClose }) {
 
   return (
     <Sheet isVisible={isVisible} title="Whenever you are ready" onClose={onClose}>
-      <Text color="textMuted">You can leave things as they are, or choose one of these.</Text>
+      <Text color="textMuted">It is also fine to leave things as they are.</Text>
       <ListGroup isInset>
         <ListRow
           icon="water-outline"

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { corners, sizes, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
@@ -27,7 +27,7 @@ export function CycleHistoryScreen({ navigation }) {
         ListHeaderComponent={cycles.length > 0 ? <AverageCard forecast={forecast} /> : null}
         ListEmptyComponent={
           <EmptyState
-            title="Your cycles will gather here"
+            title="No cycles yet"
             message="Each one runs from the first day of a period to the day before the next."
             action={{
               label: 'Add a period',
@@ -45,17 +45,20 @@ function AverageCard({ forecast }) {
   return (
     <Card style={styles.averageCard}>
       <Scene phase="luteal" style={styles.scene} />
-      <Text role="heading" variant="heading">
-        {summary}
-      </Text>
-      <Text variant="label" color="textMuted">
-        {explanation}
-      </Text>
+      <View style={styles.fill}>
+        <Text role="heading" variant="heading">
+          {summary}
+        </Text>
+        <Text variant="label" color="textMuted">
+          {explanation}
+        </Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  averageCard: { gap: spacing.xxs },
-  scene: { ...corners.control, height: sizes.textArea, marginBottom: spacing.md },
+  averageCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.base },
+  fill: { flex: 1 },
+  scene: { ...corners.card, width: sizes.cover, height: sizes.cover },
 });

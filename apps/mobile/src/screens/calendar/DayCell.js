@@ -35,9 +35,7 @@ export function DayCell({ date, dayState, isToday, hasDot, isSelectable, ...touc
       <View style={[styles.shape, { width: size, height: size }]}>
         {dayState && <DayStateShape dayState={dayState} size={size} style={styles.layer} />}
         {!dayState && isSelectable && <View style={[styles.layer, styles.selectable]} />}
-        {isToday && (
-          <View style={[styles.todayRing, dayState === 'fertile' && styles.squareRing]} />
-        )}
+        {isToday && <View style={styles.todayRing} />}
         <Text
           weight={dayState || isToday ? 'semiBold' : 'medium'}
           color={textColor}
@@ -61,14 +59,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   shape: { alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute', inset: 0 },
   selectable: { ...corners.round, backgroundColor: colors.cardInset },
+  // Square, because a round ring on a logged day would copy the shape of ovulation.
   todayRing: {
-    ...corners.round,
+    borderRadius: corners.control.borderRadius + TODAY_RING_OFFSET,
     position: 'absolute',
     inset: -TODAY_RING_OFFSET,
-    borderWidth: borderWidths.medium,
+    borderWidth: borderWidths.thick,
     borderColor: colors.text,
   },
-  squareRing: { borderRadius: corners.control.borderRadius + TODAY_RING_OFFSET },
   dot: {
     ...corners.round,
     position: 'absolute',

@@ -55,7 +55,7 @@ export function DaySheet({ date, onClose }) {
         </View>
       )}
       <PeriodDayControls date={date} />
-      <CycleNoticeBanner isInset />
+      <CycleNoticeBanner isOnSheet />
       <DayJournalEntries date={date} onNavigate={openScreen} />
     </Sheet>
   );

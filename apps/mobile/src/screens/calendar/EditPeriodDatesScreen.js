@@ -78,6 +78,7 @@ export function EditPeriodDatesScreen({ navigation, route }) {
         message="Your period dates will stay as they were."
         confirmLabel="Discard changes"
         cancelLabel="Keep editing"
+        isDestructive
         {...discardDialogProps}
       />
     </Screen>

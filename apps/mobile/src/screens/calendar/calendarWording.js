@@ -27,7 +27,7 @@ export function describeNextStart(forecast, { formatDayMonth }) {
     return {
       icon: 'pause-outline',
       title: 'Tracking is paused',
-      subtitle: 'Your logged days stay. Estimates return when you resume.',
+      subtitle: 'Estimates return when you resume.',
     };
   }
   if (!forecast.hasPeriods) {

@@ -16,13 +16,13 @@ const DOWNLOADS = [
   {
     icon: 'water-outline',
     title: 'Period days',
-    subtitle: 'A CSV file for a spreadsheet or another app',
+    subtitle: 'A CSV file that imports back',
     share: sharePeriodCsv,
   },
   {
     icon: 'folder-open-outline',
     title: 'Everything in your account',
-    subtitle: 'A JSON file of all that Ritu holds about you',
+    subtitle: 'A JSON file of all that Ritu holds',
     share: shareAccountData,
   },
 ];

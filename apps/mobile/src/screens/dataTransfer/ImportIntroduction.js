@@ -18,7 +18,7 @@ const SOURCES = [
   {
     icon: 'grid-outline',
     title: 'Ritu or a spreadsheet',
-    subtitle: 'A .csv file with a “date” column, or “start” and “end”',
+    subtitle: 'A .csv with a “date” or “start” column',
   },
 ];
 

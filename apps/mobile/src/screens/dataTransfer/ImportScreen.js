@@ -66,7 +66,7 @@ export function ImportScreen({ navigation }) {
         <EmptyState
           phase="ovulatory"
           title={`${importedDaysText} added`}
-          message="Your calendar and estimates now include them."
+          message="Your estimates now include your history."
         />
       </Screen>
     );
