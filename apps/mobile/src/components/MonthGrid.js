@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { createElement, useCallback, useLayoutEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
@@ -12,6 +12,8 @@ import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
 const SWIPE_DISTANCE = 40;
+// Below this width, seven 44-point cells fit only by using the surrounding card's padding.
+const NARROW_WINDOW_WIDTH = 372;
 const A_SUNDAY = '2023-01-01';
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
@@ -34,6 +36,7 @@ export function MonthGrid({
 }) {
   const { formatMonthYear } = useFormatters();
   const firstWeekday = useFirstWeekday();
+  const gridStyle = useWindowDimensions().width < NARROW_WINDOW_WIDTH && styles.widened;
   const hasPreviousMonth = !minMonth || month > minMonth;
   const hasNextMonth = !maxMonth || month < maxMonth;
 
@@ -89,9 +92,9 @@ export function MonthGrid({
           onPress={() => moveBy(1)}
         />
       </View>
-      <WeekdayRow firstWeekday={firstWeekday} />
+      <WeekdayRow firstWeekday={firstWeekday} style={gridStyle} />
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View collapsable={false}>
+        <View collapsable={false} style={gridStyle}>
           <LayoutAnimationConfig skipEntering>
             <Animated.View key={month} entering={FadeIn.duration(motion.fastDurationMs)}>
               <Calendar
@@ -116,11 +119,11 @@ function EmptyHeader() {
   return null;
 }
 
-function WeekdayRow({ firstWeekday }) {
+function WeekdayRow({ firstWeekday, style }) {
   const { formatNarrowWeekday } = useFormatters();
   const dates = Array.from({ length: 7 }, (_, index) => addDays(A_SUNDAY, firstWeekday + index));
   return (
-    <View style={styles.weekdays} aria-hidden>
+    <View style={[styles.weekdays, style]} aria-hidden>
       {dates.map(date => (
         <Text
           key={date}
@@ -141,6 +144,7 @@ const styles = StyleSheet.create({
   grid: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   weekdays: { flexDirection: 'row', marginTop: spacing.xs },
+  widened: { marginHorizontal: -spacing.md },
   fill: { flex: 1 },
   calendar: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -31,7 +31,11 @@ export function Overlay({ onClose, style, children }) {
           >
             <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.scrim} />
           </Animated.View>
-          <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            pointerEvents="box-none"
+            style={[styles.content, style]}
+          >
             {children}
           </KeyboardAvoidingView>
         </View>
@@ -42,5 +46,5 @@ export function Overlay({ onClose, style, children }) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  content: { flex: 1, alignItems: 'center' },
 });
