@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { refreshRemoteData } from '../store/remoteData.js';
 
@@ -7,11 +7,11 @@ export function useRemoteRefresh() {
   const dispatch = useDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  const refresh = useCallback(async () => {
     setIsRefreshing(true);
     await dispatch(refreshRemoteData());
     setIsRefreshing(false);
-  }
+  }, [dispatch]);
 
   return { isRefreshing, refresh };
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { phasePalettes } from '../../../styles/index.js';
+import { contentColumn, phasePalettes, spacing } from '../../../styles/index.js';
 import { Banner } from '../../components/Banner.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { formatPracticeLength } from '../../domain/practiceLabels.js';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice.js';
 import { CurrentStep } from './CurrentStep.js';
@@ -23,6 +24,7 @@ export function ActivePractice({ practice, phase, controller, playback }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { scheme } = useTheme();
+  const bottomInset = useBottomInset();
   const preferences = useSelector(selectPreferences);
   const [isStepListVisible, setIsStepListVisible] = useState(false);
 
@@ -53,38 +55,36 @@ export function ActivePractice({ practice, phase, controller, playback }) {
     />
   );
 
-  const footer = (
-    <>
-      <StepProgress timeline={playback.timeline} positionSec={playback.positionSec} />
-      <PlayerControls
-        controller={controller}
-        playback={playback}
-        settings={preferences}
-        onSettingsChange={changePreferences}
-        buttonVariant={buttonVariant}
-      />
-    </>
-  );
-
   return (
     <Screen
       header={header}
-      footer={footer}
+      isScrollable={false}
       gradient={hasSky ? [skyTop, skyBottom] : undefined}
-      contentStyle={styles.content}
     >
-      {playback.audioStatus === 'failed' && (
-        <Banner
-          icon="volume-mute-outline"
-          message="The audio did not load. The steps keep time without it."
-          actions={[{ label: 'Try again', onPress: controller.retryAudio }]}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {playback.audioStatus === 'failed' && (
+          <Banner
+            icon="volume-mute-outline"
+            message="The audio did not load. The steps keep time without it."
+            actions={[{ label: 'Try again', onPress: controller.retryAudio }]}
+          />
+        )}
+        <PlayerStage practice={practice} phase={phase} playback={playback} />
+        <CurrentStep
+          playback={playback}
+          isReadAloud={playback.hasVoiceGuide && preferences.isVoiceEnabled}
         />
-      )}
-      <PlayerStage practice={practice} phase={phase} playback={playback} />
-      <CurrentStep
-        playback={playback}
-        isReadAloud={playback.hasVoiceGuide && preferences.isVoiceEnabled}
-      />
+      </ScrollView>
+      <View style={[styles.controls, { paddingBottom: bottomInset }]}>
+        <StepProgress timeline={playback.timeline} positionSec={playback.positionSec} />
+        <PlayerControls
+          controller={controller}
+          playback={playback}
+          settings={preferences}
+          onSettingsChange={changePreferences}
+          buttonVariant={buttonVariant}
+        />
+      </View>
       <StepListSheet
         isVisible={isStepListVisible}
         practice={practice}
@@ -108,5 +108,12 @@ export function ActivePractice({ practice, phase, controller, playback }) {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  content: {
+    ...contentColumn,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  controls: { ...contentColumn, gap: spacing.sm, paddingTop: spacing.sm },
 });

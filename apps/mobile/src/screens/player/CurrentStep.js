@@ -39,7 +39,12 @@ export function CurrentStep({ playback, isReadAloud }) {
       <Text variant={textVariant} align="center" style={{ minHeight }}>
         {step.text}
       </Text>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        style={!isCompact && styles.spacious}
+      >
         {nextStep ? `Next: ${nextStep.title}` : 'Last step'}
       </Text>
     </View>
@@ -48,6 +53,6 @@ export function CurrentStep({ playback, isReadAloud }) {
 
 const styles = StyleSheet.create({
   step: { gap: spacing.xs },
-  spacious: { paddingTop: spacing.sm },
+  spacious: { paddingTop: spacing.xs },
   counter: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useLayoutEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
@@ -19,10 +19,9 @@ function Explanation({ practice }) {
   const needsPlus = Boolean(practice) && !hasPremiumAccess;
 
   // The cached catalogue may predate a purchase or a newly published practice.
-  const refreshCatalogue = useEffectEvent(refresh);
-  useEffect(() => {
-    if (!needsPlus) refreshCatalogue();
-  }, [needsPlus]);
+  useLayoutEffect(() => {
+    if (!needsPlus) refresh();
+  }, [needsPlus, refresh]);
 
   if (needsPlus) {
     const openPaywall = () => navigation.replace('Paywall', { nextRoute: { name, params } });

@@ -24,6 +24,8 @@ export function PracticeFilters({ filter, currentPhase, onChange }) {
         onChange={type => onChange({ type })}
       />
       <ChipGroup
+        // Entering or leaving favourites changes the phase, and a new row scrolls to its selection.
+        key={filter.isFavouritesOnly}
         label="Phase"
         options={listPhaseOptions(currentPhase)}
         value={filter.phase}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { borderWidths, corners, sizes, spacing } from '../../../styles/index.js';
+import { borderWidths, corners, iconSizes, sizes, spacing } from '../../../styles/index.js';
 import { PracticeCover } from '../../components/art/PracticeCover.js';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
@@ -65,7 +65,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     top: -spacing.xs,
     end: -spacing.xs,
-    padding: spacing.xs,
+    width: iconSizes.lg,
+    height: iconSizes.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: borderWidths.thick,
     borderColor: colors.card,
     backgroundColor: colors.ovulation,

@@ -12,8 +12,6 @@ import { LibraryPlaceholder } from './LibraryPlaceholder.js';
 import { PracticeFilters } from './PracticeFilters.js';
 import { PracticeRow } from './PracticeRow.js';
 
-const INITIAL_ROW_COUNT = 6;
-
 export function PracticesScreen({ navigation }) {
   const dispatch = useDispatch();
   const currentPhase = useSelector(selectTodayPhase);
@@ -83,7 +81,6 @@ export function PracticesScreen({ navigation }) {
         data={items}
         keyExtractor={item => item.practice.id}
         renderItem={renderItem}
-        initialNumToRender={INITIAL_ROW_COUNT}
         ListEmptyComponent={
           <LibraryPlaceholder filter={filter} onShowAll={() => setChoices({ phase: null })} />
         }
