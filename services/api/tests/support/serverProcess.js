@@ -14,7 +14,9 @@ function forkServer(entryUrl, environment) {
     execArgv: [],
     silent: true,
   });
-  const result = Promise.all([once(child, 'exit'), text(child.stderr)]);
+  const logLines = [];
+  const logReader = createInterface(child.stdout).on('line', line => logLines.push(line));
+  const result = Promise.all([once(child, 'close'), text(child.stderr)]);
   const exit = result.then(([[exitCode], errorOutput]) => {
     throw Object.assign(new Error(errorOutput), { exitCode });
   });
@@ -24,28 +26,25 @@ function forkServer(entryUrl, environment) {
     const [[exitCode]] = await result;
     return exitCode;
   }
-  return { child, exit, stop };
+  return { child, logReader, logLines, exit, stop };
 }
 
 /** Starts the dev entry on a free loopback port and resolves once it listens. */
 export async function startDevProcess(environment) {
-  const { child, exit, stop } = forkServer(DEV_ENTRY_URL, environment);
-  child.stdout.resume();
+  const { child, logLines, exit, stop } = forkServer(DEV_ENTRY_URL, environment);
   const [{ url }] = await Promise.race([once(child, 'message'), exit]);
-  return { url, stop };
+  return { url, logLines, stop };
 }
 
 /** Starts the production entry on a free loopback port, with `environment` over dev settings. */
 export async function startProductionProcess(environment) {
-  const { child, exit, stop } = forkServer(PRODUCTION_ENTRY_URL, {
+  const { logReader, logLines, exit, stop } = forkServer(PRODUCTION_ENTRY_URL, {
     ...DEV_SETTINGS,
     ...environment,
     LOG_LEVEL: 'info',
   });
-  const logLines = [];
   const listening = new Promise(resolve => {
-    createInterface(child.stdout).on('line', line => {
-      logLines.push(line);
+    logReader.on('line', line => {
       const url = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (url) {
         resolve(url);
