@@ -12,6 +12,11 @@ export function createObjectSchema(properties, required = Object.keys(properties
   return { type: 'object', additionalProperties: false, required, properties };
 }
 
+/** Text that is not blank. */
+export function createTextSchema(maxLength) {
+  return { type: 'string', maxLength, pattern: '\\S' };
+}
+
 export function createEnumSchema(values) {
   return { type: 'string', enum: values };
 }
