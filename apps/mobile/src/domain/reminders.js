@@ -11,7 +11,7 @@ function planDailyReminder(time) {
   return {
     id: REMINDER_IDS.dailyPractice,
     title: 'A few minutes for you',
-    body: "Today's practice is here whenever you are ready.",
+    body: 'Today’s practice is here whenever you are ready.',
     trigger: { type: 'daily', hour, minute },
   };
 }

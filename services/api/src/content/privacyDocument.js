@@ -10,7 +10,7 @@ export const privacyDocument = {
         'Your account: your e-mail address, your language and when each of your phones signed in. If you sign in with Apple or Google, also the identifier they give us and, for Apple, a token that we use only to disconnect your account when you delete it.',
         'Your cycle and practice: period days and flow, your cycle settings, daily energy, the practices you have done and your favourites. We hold these so that they are the same on each of your phones.',
         'Your events and plan: registrations, a notification token for your phone and the status of your Ritu Plus subscription. We never see your payment details.',
-        "To limit misuse of sign-in codes, we briefly keep a scrambled form of the e-mail address and of the connection's IP address.",
+        'To limit misuse of sign-in codes, we briefly keep a scrambled form of the e-mail address and of the connection’s IP address.',
       ],
     },
     {
@@ -38,7 +38,7 @@ export const privacyDocument = {
     {
       heading: 'Questions and changes',
       paragraphs: [
-        '"We" means the publisher named on Ritu\'s page in the App Store or Google Play, where you will also find how to reach us. When this policy changes, the new version appears here with its date.',
+        '“We” means the publisher named on Ritu’s page in the App Store or Google Play, where you will also find how to reach us. When this policy changes, the new version appears here with its date.',
       ],
     },
   ],

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles/index.js';
 import { Card } from '../../components/Card.js';
 import { ErrorState } from '../../components/ErrorState.js';
@@ -9,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { TextSection } from './TextSection.js';
 import { useLegalDocument } from './useLegalDocument.js';
 
+const SKELETON_SECTION_COUNT = 3;
 const SKELETON_LINE_WIDTHS = ['40%', '100%', '95%', '98%', '60%'];
 
 export function TermsScreen() {
@@ -50,10 +52,18 @@ function DocumentText({ document }) {
 
 function DocumentSkeleton() {
   return (
-    <Card accessible role="progressbar" aria-label="Loading" style={{ gap: spacing.md }}>
-      {SKELETON_LINE_WIDTHS.map(width => (
-        <Skeleton key={width} width={width} />
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      {Array.from({ length: SKELETON_SECTION_COUNT }, (_, index) => (
+        <Card key={index} style={styles.skeleton}>
+          {SKELETON_LINE_WIDTHS.map(width => (
+            <Skeleton key={width} width={width} />
+          ))}
+        </Card>
       ))}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

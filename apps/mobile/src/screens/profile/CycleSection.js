@@ -12,20 +12,17 @@ export function CycleSection() {
   const settings = useSelector(selectCycleSettings);
   const forecast = useSelector(selectForecast);
   const hasHistory = listCycles(forecast).some(cycle => cycle.status === 'counted');
-  const averageText = `${forecast.averageCycleLength} days`;
+  const historyNote = hasHistory
+    ? `Your logged cycles average ${forecast.averageCycleLength} days, so estimates use that instead of the cycle length set here.`
+    : undefined;
 
   return (
-    <ListGroup title="Cycle">
+    <ListGroup title="Cycle" footnote={historyNote}>
       <LengthRow
         icon="sync-outline"
         title="Cycle length"
-        subtitle={hasHistory ? `Using your logged average, ${averageText}` : undefined}
         description="Days, start to start"
-        note={
-          hasHistory
-            ? `Your logged cycles average ${averageText}, so estimates use that instead of this setting.`
-            : 'Estimates use this until you have logged a full cycle.'
-        }
+        note={historyNote ?? 'Estimates use this until you have logged a full cycle.'}
         range={CYCLE_LENGTH_RANGE}
         value={settings.avgCycleLength}
         onChange={avgCycleLength => dispatch(setCycleSettings({ avgCycleLength }))}

@@ -12,7 +12,7 @@ export function DataSection() {
   const exportProps = canExportPdf
     ? { onPress: () => navigation.navigate('PdfExport') }
     : {
-        'aria-label': 'Export PDF, locked, part of Ritu Plus',
+        'aria-label': 'Export PDF, Plus, locked',
         trailing: <Badge icon="lock-closed" label="Plus" />,
         onPress: () => navigation.navigate('Paywall', { nextRoute: { name: 'PdfExport' } }),
       };

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus.js';
 import { isOfflineError } from '../../services/apiClient.js';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -24,6 +25,7 @@ function describeDeletionError(error) {
 
 export function DeleteAccountScreen({ navigation }) {
   const { apiClient, endSession } = useSession();
+  const { isSubscribed } = useSubscriptionStatus();
   const [confirmation, setConfirmation] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -63,7 +65,9 @@ export function DeleteAccountScreen({ navigation }) {
         <Note icon="cloud-offline-outline">
           Your account, period days and practice history are removed from our server.
         </Note>
-        <Note icon="book-outline">Your journal and its photos are erased from your phones.</Note>
+        <Note icon="book-outline">
+          Your journal and its photos are erased from every phone that is signed in.
+        </Note>
         <Note icon="people-outline">Your seats at events go to others who are waiting.</Note>
         <Note icon="card-outline">
           This does not cancel Ritu Plus. Cancel it in the App Store or Google Play.
@@ -75,6 +79,13 @@ export function DeleteAccountScreen({ navigation }) {
           title="Download my data first"
           onPress={() => navigation.navigate('DataTransfer')}
         />
+        {isSubscribed && (
+          <ListRow
+            icon="sparkles-outline"
+            title="Manage Ritu Plus first"
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        )}
       </ListGroup>
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}

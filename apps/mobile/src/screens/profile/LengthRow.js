@@ -7,7 +7,7 @@ import { Stepper } from '../../components/Stepper.js';
 import { formatCount } from '../../domain/labels.js';
 
 /** A number of days that is edited in a sheet. Each step takes effect at once. */
-export function LengthRow({ icon, title, subtitle, description, note, range, value, onChange }) {
+export function LengthRow({ icon, title, description, note, range, value, onChange }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
 
@@ -16,7 +16,6 @@ export function LengthRow({ icon, title, subtitle, description, note, range, val
       <ListRow
         icon={icon}
         title={title}
-        subtitle={subtitle}
         value={formatCount(value, 'day')}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -13,7 +13,7 @@ function describeSignOut(pendingCount) {
     return 'Your journal stays on this phone and opens again when you sign back in.';
   }
   const pendingText = formatCount(pendingCount, 'change has', 'changes have');
-  return `${pendingText} not synced yet. Your changes and your journal stay on this phone until you sign back in.`;
+  return `${pendingText} not synced yet. Your journal stays on this phone, and syncing continues when you sign back in here.`;
 }
 
 export function SignOutRow() {
