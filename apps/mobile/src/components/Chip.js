@@ -34,7 +34,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...corners.round,
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.base,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',

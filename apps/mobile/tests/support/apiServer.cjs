@@ -11,15 +11,20 @@ const httpAdapter = config => nodeAdapter({ ...config, proxy: false });
 function createRequestFunction(baseURL, token) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   return async (method, url, data) => {
-    const response = await axios.request({
+    const config = {
       adapter: httpAdapter,
       baseURL,
       headers,
       method,
       url,
       data,
-    });
-    return response.data;
+      validateStatus: null,
+    };
+    const { status, data: body } = await axios.request(config);
+    if (status < 400) return body;
+    // An axios error is circular, which a Jest worker cannot report.
+    const error = new Error(`${method} ${url} answered ${status}: ${JSON.stringify(body)}`);
+    throw Object.assign(error, { response: { status, data: body } });
   };
 }
 
