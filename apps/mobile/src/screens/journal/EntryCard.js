@@ -14,8 +14,6 @@ import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { PhotoThumbnail } from './JournalPhoto.js';
 import { useEntryTitles } from './useEntryTitles.js';
 
-const MAX_VISIBLE_TAG_COUNT = 6;
-
 /** `query` moves the text preview to the first match of a search. */
 export const EntryCard = memo(function EntryCard({ entry, query }) {
   const navigation = useNavigation();
@@ -24,14 +22,13 @@ export const EntryCard = memo(function EntryCard({ entry, query }) {
   const { tags = [], photoIds = [] } = entry;
   const isReadable = entry.status === 'readable';
   const excerpt = isReadable ? createExcerpt(entry.text, query) : UNREADABLE_ENTRY_TEXT;
-  const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
   const photoCountText = photoIds.length > 0 && formatCount(photoIds.length, 'photo');
   const labelParts = [
     dateTitle,
     cycleTitle,
-    getMoodLabel(entry.mood),
     excerpt,
     ...tags,
+    getMoodLabel(entry.mood),
     photoCountText,
   ];
 
@@ -59,10 +56,9 @@ export const EntryCard = memo(function EntryCard({ entry, query }) {
       )}
       {tags.length > 0 && (
         <View style={styles.row}>
-          {tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(tag => (
+          {tags.map(tag => (
             <Badge key={tag} label={tag} />
           ))}
-          {hiddenTagCount > 0 && <Badge tone="muted" label={`${hiddenTagCount} more`} />}
         </View>
       )}
       {photoIds.length > 0 && (

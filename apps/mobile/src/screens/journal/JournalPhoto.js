@@ -18,7 +18,13 @@ export function usePhotoUri({ entryId, photoId, variant }) {
 /** expo-image caches on disk by default, which would leave a readable copy of the photo there. */
 export function DecryptedImage({ uri, ...imageProps }) {
   return (
-    <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} {...imageProps} />
+    <Image
+      source={{ uri }}
+      cachePolicy="none"
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+      {...imageProps}
+    />
   );
 }
 
@@ -27,7 +33,7 @@ export function PhotoThumbnail({ entryId, photoId, size = sizes.thumbnail }) {
   const { data: uri, error } = usePhotoUri({ entryId, photoId, variant: 'thumbnail' });
   return (
     <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
-      {uri && <DecryptedImage testID="photo-thumbnail" uri={uri} contentFit="cover" alt="" />}
+      {uri && <DecryptedImage testID="photo-thumbnail" uri={uri} contentFit="cover" />}
       {error && <Icon name="image-outline" color="textMuted" />}
     </View>
   );

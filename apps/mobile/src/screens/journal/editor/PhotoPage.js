@@ -11,7 +11,9 @@ const RESTING_ZOOM = { scale: 1, x: 0, y: 0 };
 function FullPhoto({ entryId, photoId, label }) {
   const { data: uri, error } = usePhotoUri({ entryId, photoId, variant: 'full' });
   if (error) return <MediaMessage icon="image-outline">This photo cannot be read.</MediaMessage>;
-  return uri && <DecryptedImage uri={uri} contentFit="contain" accessible alt={label} />;
+  return (
+    uri && <DecryptedImage uri={uri} contentFit="contain" accessible accessibilityLabel={label} />
+  );
 }
 
 /**
@@ -44,7 +46,7 @@ export function PhotoPage({ entryId, photoId, label, isCurrent, width, height })
     <GestureDetector gesture={pinchGesture}>
       <View aria-hidden={!isCurrent} collapsable={false} style={[styles.page, { width, height }]}>
         <Animated.View style={[styles.photo, zoomStyle]}>
-          {thumbnailUri && <DecryptedImage uri={thumbnailUri} contentFit="contain" alt="" />}
+          {thumbnailUri && <DecryptedImage uri={thumbnailUri} contentFit="contain" />}
           {isCurrent && <FullPhoto entryId={entryId} photoId={photoId} label={label} />}
         </Animated.View>
       </View>

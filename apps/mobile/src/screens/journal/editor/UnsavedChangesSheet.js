@@ -11,7 +11,7 @@ export function UnsavedChangesSheet({ isVisible, isNewEntry, onKeepDraft, onDisc
       title={isNewEntry ? 'Keep this note for later?' : 'Keep your changes for later?'}
       onClose={onCancel}
     >
-      <Text color="textMuted">A draft waits in your Journal, encrypted like every note.</Text>
+      <Text color="textMuted">It will wait in your Journal, encrypted.</Text>
       <View style={styles.actions}>
         <Button label="Keep as a draft" onPress={onKeepDraft} />
         <Button variant="text" label="Keep writing" onPress={onCancel} />

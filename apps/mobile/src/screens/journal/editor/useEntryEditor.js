@@ -106,10 +106,8 @@ export function useEntryEditor({ id, entryDate, savedEntry, content: initialCont
     saveEntry,
     cancelClose: () => setIsConfirmingClose(false),
     keepDraft: () => finishEditing(() => repository.saveDraft(draft)),
-    discardChanges: () =>
-      finishEditing(() => repository.discardDraft(id), {
-        failureMessage: 'Your changes were not discarded. Please try again.',
-      }),
+    // Leaving must stay possible when storage fails. A draft that remains shows in the Journal.
+    discardChanges: () => finishEditing(() => Promise.allSettled([repository.discardDraft(id)])),
     deleteEntry: () =>
       finishEditing(() => repository.deleteEntry(id), {
         successMessage: 'Note deleted',
