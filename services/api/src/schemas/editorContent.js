@@ -1,17 +1,18 @@
 import { CONTENT_STATUSES, ENERGY_LEVELS, PHASES, PRACTICE_TYPES } from '../constants.js';
 import { POSES } from '../poses.js';
 import { hintSchema, practiceSchema, promptSchema } from './catalogue.js';
-import { createEnumSchema, createNullableSchema, createObjectSchema } from './common.js';
+import {
+  createEnumSchema,
+  createNullableSchema,
+  createObjectSchema,
+  createTextSchema,
+} from './common.js';
 import { wordingWarningsSchema } from './wording.js';
 
 const phaseSchema = createEnumSchema(PHASES);
 const energySchema = createEnumSchema(ENERGY_LEVELS);
 const poseSchema = createEnumSchema(POSES);
 const statusSchema = createEnumSchema(CONTENT_STATUSES);
-
-function createTextSchema(maxLength) {
-  return { type: 'string', maxLength, pattern: '\\S' };
-}
 
 function createIntegerSchema(minimum, maximum) {
   return { type: 'integer', minimum, maximum };

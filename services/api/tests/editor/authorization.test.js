@@ -32,9 +32,9 @@ test('finds editor operations for every record type in the OpenAPI file', () => 
   assert.deepEqual(missingResources, []);
 });
 
-test('has no public API operation outside sign-in and store notifications', () => {
+test('has no public API operation outside sign-in, legal texts and store notifications', () => {
   const unexpectedOperations = operations.filter(
-    ({ path, isPublic }) => isPublic && /^\/v1\/(?!auth\/|.*notifications)/.test(path)
+    ({ path, isPublic }) => isPublic && /^\/v1\/(?!auth\/|legal\/|.*notifications)/.test(path)
   );
   assert.deepEqual(unexpectedOperations, []);
 });

@@ -167,6 +167,11 @@ for (const type of ['hints', 'prompts']) {
   });
 }
 
+test('finds hints by the name of their phase', async () => {
+  const hint = await createItem('hints', createTextInput({ phase: 'ovulatory' }));
+  assert.deepEqual(await listIds(editor, '/v1/editor/hints?search=Ovulatory'), [hint.id]);
+});
+
 test('clears the energy of a hint with null', async () => {
   const hint = await createItem('hints', createTextInput({ energy: 'low' }));
   assert.equal((await patchItem('hints', hint, { energy: null })).json().energy, null);

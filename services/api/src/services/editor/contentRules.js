@@ -39,7 +39,7 @@ function assertStepsMatchDuration({ steps, durationMin }) {
 }
 
 const SHORT_TEXT_RULES = {
-  searchColumns: ['text'],
+  searchColumns: ['text', 'phase'],
   listWarnings: listTextWarnings,
   assertPublishable: assertNoBlockedTerms,
 };
