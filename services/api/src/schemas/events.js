@@ -3,6 +3,7 @@ import {
   createEnumSchema,
   createNullableSchema,
   createObjectSchema,
+  createTextSchema,
   dateTimeSchema,
   uuidSchema,
 } from './common.js';
@@ -18,10 +19,6 @@ const cursorSchema = {
   pattern: '^\\d{1,14}_[\\da-f]{8}(-[\\da-f]{4}){3}-[\\da-f]{12}$',
   description: 'The nextCursor of the previous page',
 };
-
-function createTextSchema(maxLength) {
-  return { type: 'string', maxLength, pattern: '\\S' };
-}
 
 function createLimitSchema(defaultLimit) {
   return { type: 'integer', minimum: 1, maximum: 100, default: defaultLimit };

@@ -15,12 +15,12 @@ export function createEventNotFoundError(eventId) {
   return new ApiError(404, 'not_found', `No event has the id ${eventId}`);
 }
 
+// Extends the row in place: copying each row of a list was its largest single cost.
 function addAvailability(event) {
-  return {
-    ...event,
+  return Object.assign(event, {
     seatsLeft: event.capacity - event.registeredCount,
     isWaitlistFull: event.waitlistedCount >= MAX_WAITLIST_LENGTH,
-  };
+  });
 }
 
 export async function getUpcomingEventPage({ database, adapters }, userId, query) {
