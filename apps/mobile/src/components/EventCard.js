@@ -1,34 +1,32 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { corners, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../styles/index.js';
+import { spacing } from '../../styles/index.js';
 import { EVENT_FORMAT_LABELS } from '../domain/eventFormats.js';
 import { getEventSchedule } from '../domain/eventSchedule.js';
 import { getEventBadge } from '../domain/eventState.js';
 import { useFormatters } from '../hooks/useFormatters.js';
-import { createThemedStyles, useTheme } from '../hooks/useTheme.js';
 import { selectNowMs, selectTimeZone } from '../store/deviceSlice.js';
 import { Badge } from './Badge.js';
 import { Card } from './Card.js';
+import { EventDateTile } from './EventDateTile.js';
 import { Text } from './Text.js';
 
 /** @param {{ event: import('../api/schema').components['schemas']['Event'] }} props */
 export function EventCard({ event, onPress }) {
-  const styles = useStyles();
-  const { formatTime, formatWeekdayDate } = useFormatters();
+  const { formatMonth, formatShortWeekday, formatTime } = useFormatters();
   const badge = getEventBadge(event, useSelector(selectNowMs));
   const { start, phoneStart } = getEventSchedule(event, useSelector(selectTimeZone));
-  const time = formatTime(start.time);
-  const timeAndCity = phoneStart ? `${time} · ${event.city} time` : `${time} · ${event.city}`;
+  const timeAndCity = `${formatTime(start.time)} · ${event.city}${phoneStart ? ' time' : ''}`;
   const formatAndDuration = `${EVENT_FORMAT_LABELS[event.format]} · ${event.durationMin} min`;
-  const spokenParts = [event.title, formatWeekdayDate(start.date), timeAndCity, formatAndDuration];
+  const day = Number(start.date.slice(8));
+  const spokenDate = `${formatShortWeekday(start.date)} ${day} ${formatMonth(start.date)}`;
 
   return (
     <Card
       onPress={onPress}
-      aria-label={onPress && [...spokenParts, badge.label].join(', ')}
+      aria-label={[event.title, timeAndCity, formatAndDuration, badge.label, spokenDate].join(', ')}
       style={styles.card}
     >
-      <DateTile date={start.date} format={event.format} isMuted={event.status === 'cancelled'} />
       <View style={styles.body}>
         <Text weight="semiBold" numberOfLines={2}>
           {event.title}
@@ -43,39 +41,19 @@ export function EventCard({ event, onPress }) {
           <Badge {...badge} />
         </View>
       </View>
+      <EventDateTile event={event} />
     </Card>
   );
 }
 
-function DateTile({ date, format, isMuted }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { formatShortWeekday } = useFormatters();
-  const backgroundColor = isMuted ? colors.cardInset : colors.eventFormatTints[format];
-  const textProps = { maxFontSizeMultiplier: MAX_CELL_FONT_SCALE, numberOfLines: 1 };
-  return (
-    <View style={[styles.tile, { backgroundColor }]}>
-      <Text variant="caption" weight="medium" style={styles.weekday} {...textProps}>
-        {formatShortWeekday(date)}
-      </Text>
-      <Text variant="title" {...textProps}>
-        {Number(date.slice(8))}
-      </Text>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(() => ({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
-  tile: {
-    ...corners.control,
-    minWidth: sizes.thumbnail,
-    minHeight: sizes.cover,
-    paddingTop: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
+const styles = StyleSheet.create({
+  // Reversed, so that the date is seen first and the title is read first.
+  card: {
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
   },
-  weekday: { textTransform: 'uppercase' },
   body: { flex: 1, gap: spacing.xxs },
   footer: {
     flexDirection: 'row',
@@ -84,4 +62,4 @@ const useStyles = createThemedStyles(() => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-}));
+});

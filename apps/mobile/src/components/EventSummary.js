@@ -5,7 +5,7 @@ import { EVENT_FORMAT_LABELS } from '../domain/eventFormats.js';
 import { getEventSchedule } from '../domain/eventSchedule.js';
 import { formatCount } from '../domain/labels.js';
 import { useFormatters } from '../hooks/useFormatters.js';
-import { selectTimeZone, selectToday } from '../store/deviceSlice.js';
+import { selectNowMs, selectTimeZone, selectToday } from '../store/deviceSlice.js';
 import { Scene } from './art/Scene.js';
 import { EventVenue } from './EventVenue.js';
 import { ListGroup } from './ListGroup.js';
@@ -23,8 +23,10 @@ const SCENE_BY_FORMAT = {
 /** The body of an event's page. `children` go between the title and the facts. */
 export function EventSummary({ event, children }) {
   const { formatFullDate, formatTime, formatWeekday, formatWeekdayDate } = useFormatters();
+  const nowMs = useSelector(selectNowMs);
   const today = useSelector(selectToday);
   const { start, end, phoneStart } = getEventSchedule(event, useSelector(selectTimeZone));
+  const isUpcoming = event.status !== 'cancelled' && Date.parse(event.startsAt) > nowMs;
   const isThisYear = start.date.slice(0, 4) === today.slice(0, 4);
   const timeRange = `${formatTime(start.time)} – ${formatTime(end.time)}`;
 
@@ -52,12 +54,10 @@ export function EventSummary({ event, children }) {
         />
         <ListRow
           icon="time-outline"
-          title={phoneStart ? `${timeRange}, ${event.city} time` : timeRange}
+          title={phoneStart ? `${timeRange} at the venue` : timeRange}
           subtitle={phoneStart && describePhoneStart(phoneStart)}
         />
-        {event.status !== 'cancelled' && (
-          <ListRow icon="people-outline" {...describeSeats(event)} />
-        )}
+        {isUpcoming && <ListRow icon="people-outline" {...describeSeats(event)} />}
       </ListGroup>
       <Text role="heading" variant="subheading" style={styles.heading}>
         About

@@ -1,5 +1,3 @@
 import { PRACTICE_TYPE_LABELS } from './labels.js';
 
 export const EVENT_FORMAT_LABELS = { ...PRACTICE_TYPE_LABELS, circle: 'Circle' };
-
-export const EVENT_FORMATS = Object.keys(EVENT_FORMAT_LABELS);

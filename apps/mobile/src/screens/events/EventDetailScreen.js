@@ -4,7 +4,7 @@ import { EventSummary } from '../../components/EventSummary.js';
 import { Header } from '../../components/Header.js';
 import { Screen } from '../../components/Screen.js';
 import { getEventState } from '../../domain/eventState.js';
-import { selectNowMs } from '../../store/deviceSlice.js';
+import { selectIsConnected, selectNowMs } from '../../store/deviceSlice.js';
 import { useGetEventQuery } from '../../store/eventsApi.js';
 import { EventDetailSkeleton } from './EventDetailSkeleton.js';
 import { EventLoadError } from './EventLoadError.js';
@@ -17,6 +17,7 @@ export function EventDetailScreen({ navigation, route }) {
   const query = useGetEventQuery(eventId, { refetchOnMountOrArgChange: true });
   const { currentData: event, error, isFetching, refetch } = query;
   const nowMs = useSelector(selectNowMs);
+  const isConnected = useSelector(selectIsConnected);
   const header = <Header title="Event" />;
 
   if (error?.status === 404) {
@@ -53,7 +54,7 @@ export function EventDetailScreen({ navigation, route }) {
       header={header}
       footer={hasRegistrationAction(state) && <RegistrationActions event={event} state={state} />}
     >
-      <StaleDataBanner error={error} onRetry={refetch} />
+      {(error || !isConnected) && <StaleDataBanner error={error} onRetry={refetch} />}
       <EventSummary event={event}>
         <EventStatusBanner event={event} state={state} />
       </EventSummary>

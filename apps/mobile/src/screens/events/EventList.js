@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { contentColumn, spacing } from '../../../styles/index.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { spacing } from '../../../styles/index.js';
 import { EventCard } from '../../components/EventCard.js';
 import { ScreenList } from '../../components/ScreenList.js';
 import { SkeletonList } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { selectIsConnected } from '../../store/deviceSlice.js';
 import { invalidateEvents } from '../../store/eventsApi.js';
 import { EventLoadError } from './EventLoadError.js';
 import { StaleDataBanner } from './StaleDataBanner.js';
@@ -20,10 +21,12 @@ export function EventList({ query, rows, emptyState, ...listProps }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { colors } = useTheme();
+  const isConnected = useSelector(selectIsConnected);
   const [isPulled, setIsPulled] = useState(false);
   const hasData = query.currentData !== undefined;
   // The list's footer reports a failed next page.
   const error = query.isFetchNextPageError ? undefined : query.error;
+  const isStale = hasData && (Boolean(error) || !isConnected);
   const reload = () => dispatch(invalidateEvents());
 
   async function handlePull() {
@@ -56,30 +59,27 @@ export function EventList({ query, rows, emptyState, ...listProps }) {
   }
 
   return (
-    <>
-      {hasData && <StaleDataBanner error={error} onRetry={reload} style={styles.banner} />}
-      <ScreenList
-        testID="event-list"
-        data={rows}
-        keyExtractor={row => row.event.id}
-        renderItem={renderRow}
-        ListEmptyComponent={renderPlaceholder()}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPulled}
-            onRefresh={handlePull}
-            tintColor={colors.link}
-            colors={[colors.link]}
-            progressBackgroundColor={colors.card}
-          />
-        }
-        {...listProps}
-      />
-    </>
+    <ScreenList
+      testID="event-list"
+      data={rows}
+      keyExtractor={row => row.event.id}
+      renderItem={renderRow}
+      ListHeaderComponent={isStale ? <StaleDataBanner error={error} onRetry={reload} /> : null}
+      ListEmptyComponent={renderPlaceholder()}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={handlePull}
+          tintColor={colors.link}
+          colors={[colors.link]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+      {...listProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
-  banner: { ...contentColumn, paddingVertical: spacing.xs },
 });
