@@ -11,7 +11,7 @@ import {
 import { Banner } from './Banner.js';
 
 /** The early-start notice, or else the offer to resume tracking, or nothing. */
-export function CycleNoticeBanner({ isOnSheet }) {
+export function CycleNoticeBanner({ isOnSheet, style }) {
   const dispatch = useDispatch();
   const { formatDayMonth } = useFormatters();
   const earlyStart = useSelector(selectEarlyStart);
@@ -35,6 +35,7 @@ export function CycleNoticeBanner({ isOnSheet }) {
         title={`A new cycle began on ${formatDayMonth(earlyStart.startDate)}`}
         actions={actions}
         isInset={isOnSheet}
+        style={style}
         onDismiss={createDismissHandler({ earlyStart: null })}
       />
     );
@@ -47,6 +48,7 @@ export function CycleNoticeBanner({ isOnSheet }) {
         title="Would you like your estimates back?"
         actions={[{ label: 'Resume tracking', onPress: () => dispatch(resumeTracking()) }]}
         isInset={isOnSheet}
+        style={style}
         onDismiss={createDismissHandler({ isResumeOffered: false })}
       />
     );

@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { contentColumn, spacing } from '../../../styles/index.js';
 import { Chip } from '../../components/Chip.js';
 import { CycleNotices } from '../../components/CycleNotices.js';
+import { FirstSyncState } from '../../components/FirstSyncState.js';
 import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
@@ -9,7 +12,6 @@ import { TabHeader } from '../../components/TabHeader.js';
 import { Text } from '../../components/Text.js';
 import { getMonth } from '../../domain/dates.js';
 import { selectForecast, selectHasCycleData } from '../../store/memberSelectors.js';
-import { FirstSyncState } from '../../components/FirstSyncState.js';
 import { describeAverage } from './calendarWording.js';
 import { DaySheet } from './DaySheet.js';
 import { MonthCard } from './MonthCard.js';
@@ -28,7 +30,13 @@ export function CalendarScreen({ navigation }) {
   const todayButton = month !== currentMonth && (
     <Chip label="Today" aria-label="Back to today" onPress={() => setBrowsedMonth(null)} />
   );
-  const header = <TabHeader title="Calendar" actions={todayButton} />;
+  // The notice stays above the scrolling content, so that its Undo is always in view.
+  const header = (
+    <>
+      <TabHeader title="Calendar" actions={todayButton} />
+      {!selectedDate && <CycleNotices style={styles.notice} />}
+    </>
+  );
 
   if (!hasCycleData) {
     return (
@@ -40,7 +48,6 @@ export function CalendarScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      {!selectedDate && <CycleNotices />}
       <MonthCard
         month={month}
         onMonthChange={nextMonth => setBrowsedMonth(nextMonth === currentMonth ? null : nextMonth)}
@@ -68,3 +75,7 @@ export function CalendarScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { ...contentColumn, paddingBottom: spacing.sm },
+});

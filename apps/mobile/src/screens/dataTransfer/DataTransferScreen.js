@@ -16,7 +16,7 @@ const DOWNLOADS = [
   {
     icon: 'water-outline',
     title: 'Period days',
-    subtitle: 'A CSV file that imports back',
+    subtitle: 'A CSV file of dates and flow',
     share: sharePeriodCsv,
   },
   {
