@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { createAppState } from '../src/adapters/appState.js';
-import { createAudio } from '../src/adapters/audio.js';
 import { createCamera } from '../src/adapters/camera.js';
 import { createClipboard } from '../src/adapters/clipboard.js';
 import { createClock } from '../src/adapters/clock.js';
@@ -19,6 +18,7 @@ import { createConnectivity } from '../src/adapters/connectivity.js';
 import { createJournalRepository } from '../src/services/journal/journalRepository.js';
 import { createFakeAppearance } from './fakes/appearance.js';
 import { createFakeAppSwitcherCover } from './fakes/appSwitcherCover.js';
+import { createBrowserAudio } from './fakes/browserAudio.js';
 import { createBrowserFileSystem } from './fakes/browserFileSystem.js';
 import { FakeMapPageView } from './fakes/FakeMapPageView.js';
 import { FakeTimePicker } from './fakes/FakeTimePicker.js';
@@ -40,7 +40,7 @@ export function createDevAdapters({ apiPort }) {
     appearance: createFakeAppearance(),
     appState: createAppState(),
     appSwitcherCover: createFakeAppSwitcherCover(),
-    audio: createAudio(),
+    audio: createBrowserAudio(),
     camera: createCamera(),
     clipboard: createClipboard(),
     clock: createClock(),

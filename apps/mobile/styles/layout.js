@@ -39,13 +39,17 @@ export const sizes = {
   banner: 168,
   medallion: 200,
   medallionCompact: 132,
-  messageMaxWidth: 272,
+  messageTitleMaxWidth: 256,
+  messageMaxWidth: 288,
   dialogMaxWidth: 400,
   contentMaxWidth: 560,
   /** Windows shorter or narrower than these use the compact layout. */
   compactHeight: 700,
   compactWidth: 360,
 };
+
+/** A wide landscape above a title. The ratio keeps the sun in the picture at every width. */
+export const sceneBanner = { ...corners.hero, width: '100%', aspectRatio: 2.13 };
 
 export const opacities = { disabled: 0.44, pressed: 0.85 };
 

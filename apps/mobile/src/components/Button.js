@@ -10,7 +10,7 @@ const LABEL_COLORS = {
   primary: 'onPrimary',
   outline: 'link',
   text: 'link',
-  contrast: 'white',
+  contrast: 'onContrast',
   logged: 'onLogged',
   destructive: 'onDestructive',
   destructiveText: 'destructive',
@@ -44,6 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     ...corners.control,
     minHeight: sizes.control,
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     flexDirection: 'row',
@@ -56,7 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outline: { borderWidth: borderWidths.thick, borderColor: colors.link },
   text: { paddingHorizontal: spacing.sm },
   destructiveText: { paddingHorizontal: spacing.sm },
-  contrast: { backgroundColor: colors.black },
+  contrast: { backgroundColor: colors.contrast },
   logged: { backgroundColor: colors.logged },
   destructive: { backgroundColor: colors.destructive },
 }));

@@ -43,16 +43,16 @@ export function Dialog({
             </Text>
           )}
           {children}
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-            <Button label={cancelLabel} variant="text" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="text" onPress={onCancel} />
+        </View>
       </Animated.View>
     </Overlay>
   );
@@ -67,6 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxHeight: '85%',
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  actions: { gap: spacing.xs, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 }));

@@ -11,7 +11,7 @@ export function EmptyState({ phase = 'luteal', title, message, action, children 
   return (
     <View style={styles.container}>
       <Scene phase={phase} style={[styles.scene, { width: sceneSize, height: sceneSize }]} />
-      <Text role="heading" variant="heading" align="center" style={styles.text}>
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
       {message && (
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.base,
   },
   scene: { ...corners.round, marginBottom: spacing.lg },
+  title: { maxWidth: sizes.messageTitleMaxWidth },
   text: { maxWidth: sizes.messageMaxWidth },
   action: { marginTop: spacing.base },
 });

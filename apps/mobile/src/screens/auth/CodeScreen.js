@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { corners, sizes, spacing } from '../../../styles/index.js';
+import { sceneBanner, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
 import { Button } from '../../components/Button.js';
 import { FieldError } from '../../components/FieldError.js';
@@ -78,7 +78,7 @@ export function CodeScreen({ navigation, route }) {
 
   return (
     <Screen header={<Header />} footer={continueButton} contentStyle={styles.content}>
-      {!isCompact && <Scene phase="luteal" style={styles.scene} />}
+      {!isCompact && <Scene phase="luteal" style={sceneBanner} />}
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           Check your e-mail
@@ -111,7 +111,6 @@ export function CodeScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.base },
-  scene: { ...corners.hero, height: sizes.banner },
   titles: { gap: spacing.xs },
   countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
 });

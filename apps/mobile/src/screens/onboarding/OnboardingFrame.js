@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corners, sizes, spacing } from '../../../styles/index.js';
+import { corners, sceneBanner, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
 import { Header } from '../../components/Header.js';
 import { Screen } from '../../components/Screen.js';
@@ -60,6 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   progress: { flex: 1, flexDirection: 'row', gap: spacing.xs, marginHorizontal: spacing.xs },
   segment: { ...corners.round, flex: 1, height: spacing.xs, backgroundColor: colors.track },
   reachedSegment: { backgroundColor: colors.link },
-  scene: { ...corners.hero, height: sizes.banner, marginBottom: spacing.sm },
+  scene: { ...sceneBanner, marginBottom: spacing.sm },
   titles: { gap: spacing.xs, marginBottom: spacing.sm },
 }));

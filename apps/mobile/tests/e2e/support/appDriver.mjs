@@ -1,7 +1,7 @@
 /** A member's actions on one page. A string name must match exactly. */
 export function createAppDriver({ page, server, account, today }) {
   const pageErrors = [];
-  page.on('pageerror', error => pageErrors.push(error.stack));
+  page.on('pageerror', error => pageErrors.push(error.stack || error.message));
 
   // A sheet or dialog comes last in the document, and covers any control of the same name.
   const findControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
