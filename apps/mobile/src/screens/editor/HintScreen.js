@@ -39,7 +39,7 @@ function HintForm({ initialRecord }) {
           align="center"
           style={styles.text}
         >
-          {text || 'Your hint will appear on Today like this.'}
+          {text || 'Your hint will appear here.'}
         </Text>
       </Card>
     </RecordFormLayout>

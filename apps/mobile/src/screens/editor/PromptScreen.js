@@ -23,7 +23,7 @@ function PromptForm({ initialRecord }) {
       <Card>
         <PromptRow prompt={{ current: { promptText }, hasPhase: true }} />
       </Card>
-      <Note icon="sparkles-outline">Members with Ritu Plus see prompts above a new note.</Note>
+      <Note icon="sparkles-outline">Plus members see this above a new note.</Note>
     </RecordFormLayout>
   );
 }

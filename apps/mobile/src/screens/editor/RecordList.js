@@ -33,7 +33,7 @@ export function RecordList({ type, status, search, header, onClearFilters }) {
       <EmptyState
         phase="follicular"
         title={`No ${type} yet`}
-        message="Members see nothing until you publish it."
+        message="Drafts stay private until you publish them."
         action={{
           label: `Add the first ${noun}`,
           icon: 'add',

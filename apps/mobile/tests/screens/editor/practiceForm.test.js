@@ -134,6 +134,16 @@ test('publishing is refused until the steps add up to the length', async () => {
   expect((await practice.read()).durationMin).toBe(3);
 });
 
+test('the error about the total clears once the steps add up', async () => {
+  await openPractice({ durationMin: 4 });
+  await press('Publish');
+  await screen.findByText(/^Not saved yet/);
+
+  await press('Decrease length');
+
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+});
+
 test('a blocked term warns and leaves publishing enabled', async () => {
   await openPractice();
 

@@ -24,11 +24,11 @@ export function RegistrationsScreen({ route }) {
     <EmptyState
       phase="ovulatory"
       title="No one yet"
-      message="Members appear here in the order they sign up."
+      message="Members appear here as they sign up."
     />
   );
   const privacyNote = (
-    <Note icon="lock-closed-outline">Members shared these addresses for this event only.</Note>
+    <Note icon="lock-closed-outline">Use these addresses for this event only.</Note>
   );
 
   return (

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corners, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../../../styles/index.js';
+import { corners, sizes, spacing } from '../../../../styles/index.js';
 import { Card } from '../../../components/Card.js';
 import { Divider } from '../../../components/Divider.js';
 import { FieldError } from '../../../components/FieldError.js';
@@ -49,10 +49,12 @@ export function StepCard({
             style={styles.thumbnail}
           />
         ) : (
-          <View style={[styles.thumbnail, styles.number]}>
-            <Text variant="heading" color="link" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
-              {index + 1}
-            </Text>
+          <View style={[styles.thumbnail, styles.iconTile]}>
+            <Icon
+              name={step.breathPattern ? 'radio-button-on-outline' : 'leaf-outline'}
+              size="lg"
+              color="link"
+            />
           </View>
         )}
         <View style={styles.titles}>
@@ -82,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: sizes.control, height: sizes.control },
-  number: {
+  iconTile: {
     ...corners.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { FieldError } from '../../../components/FieldError.js';
@@ -31,6 +31,13 @@ export function StepList({ recordForm, stepArray, practice }) {
   const canAdd = fields.length < PRACTICE_LIMITS.steps.maxItems;
   const totalSec = sumStepDurations(stepValues);
   const durationSec = practice.durationMin * 60;
+  const isTimeFilled = totalSec === durationSec;
+  const totalError = errors.steps?.message;
+
+  // The server's error is about several fields, so no single field's validation would clear it.
+  useEffect(() => {
+    if (isTimeFilled && totalError) form.clearErrors('steps');
+  }, [form, isTimeFilled, totalError]);
 
   function insertStep(index, step) {
     insert(index, step, { shouldFocus: false });
@@ -86,10 +93,10 @@ export function StepList({ recordForm, stepArray, practice }) {
           />
         </StepCard>
       ))}
-      {totalSec !== durationSec && (
+      {!isTimeFilled && (
         <>
           <Note icon="timer-outline">{describeTimeDifference(durationSec - totalSec)}</Note>
-          <FieldError message={errors.steps?.message} />
+          <FieldError message={totalError} />
         </>
       )}
       <Button
