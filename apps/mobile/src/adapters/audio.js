@@ -15,7 +15,7 @@ function normaliseStatus(status, player) {
   return {
     isLoaded: status.isLoaded,
     isPlaying,
-    isBuffering: isPlaying && (status.isBuffering || !status.playing),
+    isBuffering: isPlaying && (status.isBuffering || !status.playing || status.duration === 0),
     hasEnded: status.didJustFinish,
     hasFailed: Boolean(status.error),
     positionSec: Math.round(status.currentTime * 1000) / 1000,

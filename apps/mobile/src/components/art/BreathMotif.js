@@ -15,7 +15,6 @@ export const BREATH_MOTIFS = [
   [38, 30, 22, 14].map(r => ({ cx: 0, cy: 38 - r, r })),
   [62, 50, 38, 26, 26].map(r => ({ cx: 0, cy: 42, r })),
   [-16, -5, 5, 16].map(cx => ({ cx, cy: 0, r: 24 })),
-  [26, 21, 16, 11].map(r => ({ cx: 46 - 2.2 * r, cy: 2.2 * r - 46, r })),
   listPetals(3, 12, 26),
   listPetals(4, 16, 22),
   listPetals(6, 18, 20),

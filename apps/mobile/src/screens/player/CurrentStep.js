@@ -53,6 +53,6 @@ export function CurrentStep({ playback, isReadAloud }) {
 
 const styles = StyleSheet.create({
   step: { gap: spacing.xs },
-  spacious: { paddingTop: spacing.xs },
+  spacious: { paddingTop: spacing.xs, paddingHorizontal: spacing.sm },
   counter: { fontVariant: ['tabular-nums'] },
 });

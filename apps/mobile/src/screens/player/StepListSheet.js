@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { corners, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../../styles/index.js';
 import { getCoverPalette, getSkinTone } from '../../components/art/artworkVariants.js';
 import { Pose } from '../../components/art/Pose.js';
@@ -33,16 +34,17 @@ function StepThumbnail({ practice, phase, step, stepNumber }) {
   );
 }
 
-function StepRow({ isCurrent, onPress, ...thumbnailProps }) {
+function StepRow({ isCurrent, onPress, onLayout, ...thumbnailProps }) {
   const styles = useStyles();
   const { step, stepNumber } = thumbnailProps;
   const duration = formatPlaybackTime(step.endSec - step.startSec);
-  const name = `${isCurrent ? 'Current step' : 'Step'} ${stepNumber}`;
+  const timeLabel = isCurrent ? `Now · ${duration}` : duration;
 
   return (
     <Touchable
-      aria-label={`${name}, ${step.title}, ${duration}. ${step.text}`}
+      aria-label={`Step ${stepNumber}, ${step.title}, ${timeLabel}. ${step.text}`}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.row, isCurrent && styles.currentRow]}
     >
       <StepThumbnail {...thumbnailProps} />
@@ -52,7 +54,7 @@ function StepRow({ isCurrent, onPress, ...thumbnailProps }) {
             {step.title}
           </Text>
           <Text variant="caption" color={isCurrent ? 'link' : 'textMuted'}>
-            {isCurrent ? `Now · ${duration}` : duration}
+            {timeLabel}
           </Text>
         </View>
         <Text variant="label" color="textMuted">
@@ -63,31 +65,53 @@ function StepRow({ isCurrent, onPress, ...thumbnailProps }) {
   );
 }
 
-/** Every step of the practice. A tap calls `onSelect(stepIndex)`. */
-export function StepListSheet({ isVisible, practice, phase, playback, onSelect, onClose }) {
+function StepList({ practice, phase, playback, onSelect }) {
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  // Only the step that was current on opening is scrolled to; later ones do not move the list.
+  const [initialStepIndex] = useState(playback.stepIndex);
+
+  function revealRow({ nativeEvent }) {
+    const y = Math.max(0, nativeEvent.layout.y - sizes.medallion);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
+
   return (
-    <Sheet isVisible={isVisible} title="Steps" onClose={onClose}>
-      {practice.summary ? <Text color="textMuted">{practice.summary}</Text> : null}
-      <View style={styles.list}>
-        {playback.timeline.steps.map((step, index) => (
-          <StepRow
-            key={index}
-            practice={practice}
-            phase={phase}
-            step={step}
-            stepNumber={index + 1}
-            isCurrent={index === playback.stepIndex}
-            onPress={() => onSelect(index)}
-          />
-        ))}
-      </View>
+    <ScrollView ref={scrollViewRef} style={styles.scrollView} contentContainerStyle={styles.list}>
+      {practice.summary ? (
+        <Text color="textMuted" style={styles.summary}>
+          {practice.summary}
+        </Text>
+      ) : null}
+      {playback.timeline.steps.map((step, index) => (
+        <StepRow
+          key={index}
+          practice={practice}
+          phase={phase}
+          step={step}
+          stepNumber={index + 1}
+          isCurrent={index === playback.stepIndex}
+          onPress={() => onSelect(index)}
+          onLayout={index === initialStepIndex ? revealRow : undefined}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** Every step of the practice. A tap calls `onSelect(stepIndex)`. */
+export function StepListSheet({ isVisible, onClose, ...listProps }) {
+  return (
+    <Sheet isVisible={isVisible} title="Steps" isScrollable={false} onClose={onClose}>
+      <StepList {...listProps} />
     </Sheet>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  list: { gap: spacing.xs, marginHorizontal: -spacing.sm },
+  scrollView: { marginHorizontal: -spacing.sm },
+  list: { gap: spacing.xs },
+  summary: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   row: { ...corners.card, flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
   currentRow: { backgroundColor: colors.cardInset },
   thumbnail: { ...corners.control, width: sizes.floatingButton, height: sizes.floatingButton },

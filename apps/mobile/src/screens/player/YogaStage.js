@@ -5,8 +5,13 @@ import { getCoverPalette, getSkinTone } from '../../components/art/artworkVarian
 import { Pose } from '../../components/art/Pose.js';
 import { PoseStage } from '../../components/art/PoseStage.js';
 import { formatPoseName } from '../../domain/practiceLabels.js';
+import { createThemedStyles } from '../../hooks/useTheme.js';
+
+// The stage is light in both schemes, and at this size it would glare in a dark room.
+const DARK_SCHEME_DIMMING = 0.22;
 
 export function YogaStage({ practice, phase, step }) {
+  const styles = useStyles();
   const poseName = step.pose ?? practice.coverPose;
 
   return (
@@ -33,10 +38,16 @@ export function YogaStage({ practice, phase, step }) {
           </Animated.View>
         </LayoutAnimationConfig>
       </PoseStage>
+      <View style={[StyleSheet.absoluteFill, styles.dimmer]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ scheme, colors }) => ({
   stage: { ...corners.hero, flex: 1 },
-});
+  dimmer: {
+    ...corners.hero,
+    backgroundColor: colors.screenGradient[0],
+    opacity: scheme === 'dark' ? DARK_SCHEME_DIMMING : 0,
+  },
+}));

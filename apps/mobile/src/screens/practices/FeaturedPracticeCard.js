@@ -17,7 +17,6 @@ export function FeaturedPracticeCard({ item, phase, onOpen, onFavouriteChange })
     <View>
       <Card aria-label={formatItemLabel(item)} onPress={() => onOpen(item)} style={styles.card}>
         <PracticeCover practice={practice} phase={phase} style={styles.cover} />
-        {isDone && <Badge label="Done" icon="checkmark" tone="positive" style={styles.doneBadge} />}
         <View style={styles.footer}>
           <View style={styles.body}>
             <Text variant="subheading">{practice.title}</Text>
@@ -27,6 +26,7 @@ export function FeaturedPracticeCard({ item, phase, onOpen, onFavouriteChange })
           </View>
           <IconCircle icon="play" variant="primary" />
         </View>
+        {isDone && <Badge label="Done" icon="checkmark" tone="positive" style={styles.doneBadge} />}
       </Card>
       <FavouriteButton
         practice={practice}

@@ -5,13 +5,14 @@ export function formatPracticeDetails(practice) {
   return `${formatPracticeLength(practice)} · ${formatEnergyFit(practice.energyFit)}`;
 }
 
-/** Returns the spoken label of a row from `listLibraryItems`. */
+/** Returns the spoken label of a row from `listLibraryItems`, in the order of its visible text. */
 export function formatItemLabel({ practice, isDone, isLocked }) {
   return [
     practice.title,
+    isLocked && 'Plus',
     formatPracticeDetails(practice),
     isDone && 'done',
-    isLocked && 'locked, part of Ritu Plus',
+    isLocked && 'locked',
   ]
     .filter(Boolean)
     .join(', ');

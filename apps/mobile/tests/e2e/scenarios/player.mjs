@@ -55,7 +55,11 @@ export const scenarios = [
     await app.press('Voice', 'switch');
     await app.press('Pause');
   }),
-  createYogaScenario('player-steps', app => app.press('All steps')),
+  createYogaScenario('player-steps', async app => {
+    await app.press('Next step');
+    await app.press('Next step');
+    await app.press('All steps');
+  }),
   createYogaScenario('player-leave', app => app.press('Close')),
   createYogaScenario('player-finished', finishPractice),
   createYogaScenario('player-longest-text', undefined, app =>
@@ -84,11 +88,12 @@ export const scenarios = [
     run: app => startPractice(app, 'Meditation', 'Kind wishes', 1),
   },
   {
-    name: 'player-meditation-steps',
-    account: { cycleDay: 15 },
+    name: 'player-unlocked-offline',
     async run(app) {
-      await startPractice(app, 'Meditation', 'Kind wishes', 1);
-      await app.press('All steps');
+      await openPractice(app, 'Meditation', 'A fresh page');
+      await app.page.route('**/v1/practices', route => route.abort());
+      await app.press('Continue with yearly');
+      await app.waitForText("You're offline");
     },
   },
   createRecordingScenario('player-audio-loading', () => {}, 'Loading audio'),

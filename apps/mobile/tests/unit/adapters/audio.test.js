@@ -76,6 +76,10 @@ test.each([
   expect(readStatus(nativeStatus)).toMatchObject({ isPlaying: true, isBuffering: true });
 });
 
+test('reports a source whose length is not yet known as buffering', () => {
+  expect(readStatus({ playing: true, isBuffering: false, duration: 0 }).isBuffering).toBe(true);
+});
+
 test('reports an interruption as a pause', () => {
   expect(readStatus({ playing: false, isBuffering: false }).isPlaying).toBe(false);
 });
