@@ -60,3 +60,7 @@ export function selectEarlyStart(state) {
 export function selectIsResumeOffered(state) {
   return state.cycleNotice.isResumeOffered && selectCycleSettings(state).isPaused;
 }
+
+export function selectHasCycleNotice(state) {
+  return selectEarlyStart(state) !== null || selectIsResumeOffered(state);
+}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, sizes, spacing } from '../../../styles/index.js';
+import { sceneBanner, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
 import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -26,7 +26,7 @@ export function ImportIntroduction({ hasScene }) {
   const isCompact = useIsCompact();
   return (
     <>
-      {hasScene && !isCompact && <Scene phase="follicular" style={styles.scene} />}
+      {hasScene && !isCompact && <Scene phase="follicular" style={sceneBanner} />}
       <View style={styles.titles}>
         <Text role="heading" variant="heading">
           Bring your history with you
@@ -49,6 +49,5 @@ export function ImportIntroduction({ hasScene }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { ...corners.hero, height: sizes.banner },
   titles: { gap: spacing.xs, marginVertical: spacing.xs },
 });
