@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { corners, spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
@@ -10,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { selectLocalHour, selectToday } from '../../store/deviceSlice.js';
 import { selectHasCycleData } from '../../store/memberSelectors.js';
+import { selectHasCycleNotice } from '../../store/periodLogging.js';
 import { selectTodayPhase } from '../../store/todaySelectors.js';
 import { CycleHeadline } from './CycleHeadline.js';
 import { DailyHint } from './DailyHint.js';
@@ -25,6 +26,7 @@ export function TodayScreen() {
   const today = useSelector(selectToday);
   const hour = useSelector(selectLocalHour);
   const phase = useSelector(selectTodayPhase);
+  const hasCycleNotice = useSelector(selectHasCycleNotice);
   const hasCycleData = useSelector(selectHasCycleData);
 
   return (
@@ -37,11 +39,8 @@ export function TodayScreen() {
           <Scene phase={phase} style={[styles.scene, isCompact && styles.compactScene]}>
             <CycleHeadline />
             <EnergyChip />
-            <View style={styles.notices}>
-              <CycleNotices />
-            </View>
           </Scene>
-          <DailyHint />
+          {hasCycleNotice ? <CycleNotices /> : <DailyHint />}
           <DailyPracticeCard />
           <LogPeriodButton />
         </>
@@ -63,5 +62,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
   },
   compactScene: { gap: spacing.sm, paddingTop: spacing.md },
-  notices: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
 });
