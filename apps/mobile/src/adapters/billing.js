@@ -97,7 +97,9 @@ export function createBilling() {
 
   async function fetchSubscriptions(skus) {
     await connect();
-    return (await fetchProducts({ skus, type: 'subs' })) ?? [];
+    const products = (await fetchProducts({ skus, type: 'subs' })) ?? [];
+    // Google Play also lists products that it cannot sell to this account; they have no offer.
+    return products.filter(product => product.platform === 'ios' || findBaseOffer(product));
   }
 
   async function waitForTransaction(product, userId) {

@@ -12,9 +12,9 @@ export function getYearlySavingPercent(products) {
   return percent > 0 ? percent : null;
 }
 
-/** A yearly product's price per month, such as "€2.50". Null when the store gave no amount. */
+/** A yearly product's price per month, such as "€2.50". Null without an amount or currency. */
 export function formatMonthlyEquivalent({ price, currency }, locale) {
-  if (!price) return null;
+  if (!price || !currency) return null;
   const formatter = new Intl.NumberFormat(locale, { style: 'currency', currency });
   return formatter.format(price / MONTHS_PER_YEAR);
 }

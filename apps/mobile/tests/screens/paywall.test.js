@@ -114,9 +114,10 @@ describe('purchase', () => {
     const title = await pressLockedPractice();
 
     await buyMonthlyPlan();
+    await press('Begin');
 
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
-    expect(screen.queryByText('This practice is part of Ritu Plus')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Next step' })).toBeOnTheScreen();
   });
 
   test('charges once for a second press while the store is working', async () => {

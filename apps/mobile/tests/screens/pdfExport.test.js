@@ -117,7 +117,7 @@ test('locks when the plan ends while the screen is open', async () => {
   await setServerPlan(server, phone, 'expired');
   await phone.setAppState('active');
 
-  expect(await screen.findByText('Export is part of Ritu Plus')).toBeOnTheScreen();
+  expect(await screen.findByText('Export is part of Plus')).toBeOnTheScreen();
 });
 
 test('deletes leftover exports at launch, even when signed out', async () => {

@@ -45,6 +45,23 @@ test('leads a free member to the Paywall', async () => {
   expect(await findPaywall()).toBeOnTheScreen();
 });
 
+test('offers a retry when the plan has never loaded', async () => {
+  const phone = await launchProfile(server, {
+    plan: 'active',
+    beforeLaunch: ({ network }) =>
+      network.intercept((config, send) =>
+        config.url === '/v1/entitlement' ? Promise.reject(new Error('Network Error')) : send(config)
+      ),
+  });
+  await press(new RegExp(`^${phone.account.user.email}`));
+  await screen.findByText("You're offline");
+  phone.network.intercept();
+
+  await press('Try again');
+
+  expect(await screen.findByText(/^Your plan renews/)).toBeOnTheScreen();
+});
+
 test('locks prompts and export when the paid period ends offline', async () => {
   const phone = await launchSubscription('active');
   const { expiresAt } = await phone.account.request('GET', '/v1/entitlement');

@@ -10,7 +10,7 @@ import { NoticeSheet } from './NoticeSheet.js';
 import { PaywallHero } from './PaywallHero.js';
 import { NOTICE_MESSAGES, STATUS_MESSAGES } from './paywallMessages.js';
 import { PlanOptions, PlanOptionsSkeleton } from './PlanOptions.js';
-import { PurchaseFooter } from './PurchaseFooter.js';
+import { PurchaseAction } from './PurchaseAction.js';
 import { StatusCard } from './StatusCard.js';
 import { useCheckout } from './useCheckout.js';
 import { useProducts } from './useProducts.js';
@@ -63,29 +63,34 @@ export function PaywallScreen({ navigation, route }) {
       onPress={checkout.restore}
     />
   );
-  const footer = statusAction ? (
-    <Button {...statusAction} />
-  ) : (
-    <PurchaseFooter
-      product={product}
-      operation={checkout.operation}
-      onPurchase={checkout.purchase}
-    />
-  );
 
   return (
-    <Screen isEdgeToEdge footer={footer} contentStyle={styles.content}>
+    <Screen isEdgeToEdge contentStyle={styles.content}>
       <PaywallHero trailing={state !== 'subscribed' && restoreButton} />
-      <View style={styles.column}>
+      <View style={[styles.column, isCompact && styles.compactColumn]}>
         {!isCompact && <FeatureList />}
-        {statusMessage && <StatusCard {...statusMessage} />}
-        {state === 'loading' && <PlanOptionsSkeleton />}
-        {state === 'ready' && (
-          <PlanOptions
-            products={products}
-            selectedPlan={product.plan}
-            onSelect={plan => !checkout.operation && setChosenPlan(plan)}
-          />
+        {statusMessage ? (
+          <View style={styles.offer}>
+            <StatusCard {...statusMessage} />
+            <Button {...statusAction} />
+          </View>
+        ) : (
+          <View style={styles.offer}>
+            {product ? (
+              <PlanOptions
+                products={products}
+                selectedPlan={product.plan}
+                onSelect={plan => !checkout.operation && setChosenPlan(plan)}
+              />
+            ) : (
+              <PlanOptionsSkeleton />
+            )}
+            <PurchaseAction
+              product={product}
+              operation={checkout.operation}
+              onPurchase={checkout.purchase}
+            />
+          </View>
         )}
         {isCompact && <FeatureList />}
       </View>
@@ -95,12 +100,8 @@ export function PaywallScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    maxWidth: '100%',
-    paddingHorizontal: 0,
-    paddingTop: 0,
-    paddingBottom: spacing.xxs,
-    gap: 0,
-  },
+  content: { maxWidth: '100%', paddingHorizontal: 0, paddingTop: 0, gap: 0 },
   column: { ...contentColumn, gap: spacing.lg, paddingTop: spacing.lg },
+  compactColumn: { paddingTop: spacing.md },
+  offer: { gap: spacing.md },
 });

@@ -39,7 +39,7 @@ export function PdfExportScreen({ navigation }) {
     return (
       <Screen header={header}>
         <EmptyState
-          title="Export is part of Ritu Plus"
+          title="Export is part of Plus"
           message="Turn your cycles and notes into a PDF to keep. Your journal always stays open."
           action={{
             label: 'Unlock with Plus',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { sizes, spacing } from '../../../styles/index.js';
+import { spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
@@ -15,13 +15,15 @@ import { SkeletonList } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { PLAN_LABELS, STORES } from '../../domain/subscriptionStatus.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus.js';
 import { useToast } from '../../hooks/useToast.js';
 import { selectEntitlement, selectHasCapability } from '../../store/entitlementSlice.js';
 import { refreshRemoteData } from '../../store/remoteData.js';
 import { selectRefreshError } from '../../store/statusSlice.js';
 import { PLUS_FEATURES } from './plusFeatures.js';
+
+// The widest crop that still shows the whole sun.
+const SCENE_ASPECT_RATIO = 2.4;
 
 function FeatureRow({ feature: { capability, icon, title, statusTitle = title } }) {
   const isOpen = useSelector(state => selectHasCapability(state, capability));
@@ -32,10 +34,9 @@ function FeatureRow({ feature: { capability, icon, title, statusTitle = title } 
 }
 
 function PlanCard({ plan, status: { isSubscribed, title, detail } }) {
-  const sceneHeight = useIsCompact() ? sizes.coverLarge : sizes.banner;
   return (
     <Card style={styles.planCard}>
-      <Scene phase={isSubscribed ? 'luteal' : 'follicular'} style={{ height: sceneHeight }} />
+      <Scene phase={isSubscribed ? 'luteal' : 'follicular'} style={styles.scene} />
       <View style={styles.planBody}>
         <View style={styles.titleRow}>
           <Text role="heading" variant="heading">
@@ -109,6 +110,7 @@ export function SubscriptionScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   planCard: { padding: 0, overflow: 'hidden' },
+  scene: { aspectRatio: SCENE_ASPECT_RATIO },
   planBody: { gap: spacing.xs, padding: spacing.base },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-const LOCKED_EXPORT_LABEL = /^Export PDF, locked/;
+const LOCKED_EXPORT_LABEL = /^Export PDF.*locked/;
 
 function configureBilling(app, settings) {
   return app.page.evaluate(
@@ -117,6 +117,6 @@ export const scenarios = [
   createExportScenario('locked', async app => {
     await setServerPlan(app, 'expired');
     await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await app.waitForText('Export is part of Ritu Plus');
+    await app.waitForText('Export is part of Plus');
   }),
 ];

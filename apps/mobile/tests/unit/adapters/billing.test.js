@@ -196,6 +196,12 @@ describe('on Android', () => {
     ]);
   });
 
+  test('omits a product that has no offer for this account', async () => {
+    mockNativeModule.fetchProducts = async () => [{ ...ANDROID_PRODUCT, subscriptionOffers: [] }];
+
+    expect(await createBilling().getProducts()).toEqual([]);
+  });
+
   test("requests the base plan's offer for the user", async () => {
     answerRequestWith('purchase-updated', createTransaction());
 

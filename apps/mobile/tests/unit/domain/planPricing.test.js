@@ -28,6 +28,7 @@ test.each([
   [29.99, 'EUR', '€2.50'],
   [6000, 'JPY', '¥500'],
   [null, 'EUR', null],
+  [29.99, '', null],
 ])('a yearly price of %s %s is %s a month', (price, currency, expectedText) => {
   expect(formatMonthlyEquivalent({ price, currency }, 'en-US')).toBe(expectedText);
 });
