@@ -36,11 +36,6 @@ export function createFakeFileSystem({ files = new Map(), remoteFiles = new Map(
       await writeFile(uri, remoteFiles.get(url));
     },
 
-    async moveFile(sourceUri, destinationUri) {
-      await writeFile(destinationUri, await readBytes(sourceUri));
-      await files.delete(sourceUri);
-    },
-
     async listNames(uri) {
       const descendantUris = await listDescendantUris(uri);
       return [...new Set(descendantUris.map(child => child.slice(uri.length + 1).split('/')[0]))];

@@ -2,14 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const PARTIAL_SUFFIX = '.partial';
 
-function createParentDirectory(file) {
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-}
-
 // File.write is not atomic, so the content reaches its final name only once it is complete.
 async function writeAtomically(uri, writeContent) {
   const partialFile = new File(`${uri}${PARTIAL_SUFFIX}`);
-  createParentDirectory(partialFile);
+  partialFile.parentDirectory.create({ intermediates: true, idempotent: true });
   try {
     await writeContent(partialFile);
     await partialFile.move(new File(uri), { overwrite: true });
@@ -33,12 +29,6 @@ export function createFileSystem() {
 
     downloadFile: (url, uri) =>
       writeAtomically(uri, file => File.downloadFileAsync(url, file, { idempotent: true })),
-
-    async moveFile(sourceUri, destinationUri) {
-      const destination = new File(destinationUri);
-      createParentDirectory(destination);
-      await new File(sourceUri).move(destination, { overwrite: true });
-    },
 
     /** Names of the files and directories directly inside `uri`; empty when it does not exist. */
     async listNames(uri) {

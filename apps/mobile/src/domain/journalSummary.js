@@ -16,14 +16,13 @@ export function summariseEntry(entry) {
   return createExcerpt(text) || details.join(', ') || 'Nothing written yet';
 }
 
-/** Returns "Today", "Yesterday", "Monday 8 March", or "8 March 2025" in another year. */
-export function formatEntryDate(date, { today, formatters }) {
+/** Returns "Today", "Yesterday", "Monday 8 March" ("8 March" if `isShort`) or "8 March 2025". */
+export function formatEntryDate(date, { today, formatters, isShort = false }) {
   const ageInDays = getDayDifference(date, today);
   if (ageInDays === 0) return 'Today';
   if (ageInDays === 1) return 'Yesterday';
-  return isSameYear(date, today)
-    ? formatters.formatWeekdayDate(date)
-    : formatters.formatFullDate(date);
+  if (!isSameYear(date, today)) return formatters.formatFullDate(date);
+  return isShort ? formatters.formatDayMonth(date) : formatters.formatWeekdayDate(date);
 }
 
 /** Returns "March", or "March 2025" in another year. */

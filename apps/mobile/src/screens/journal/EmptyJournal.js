@@ -1,6 +1,6 @@
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { Note } from '../../components/Note.js';
+import { EncryptionNote } from './EncryptionNote.js';
 
 export function EmptyJournal({ onWrite }) {
   return (
@@ -10,10 +10,7 @@ export function EmptyJournal({ onWrite }) {
         action={{ label: 'Write a note', icon: 'create-outline', onPress: onWrite }}
       />
       <Card>
-        <Note icon="lock-closed">
-          Entries are encrypted on this phone. We cannot read them, and they cannot be read after a
-          reinstall or on a new phone.
-        </Note>
+        <EncryptionNote />
       </Card>
     </>
   );

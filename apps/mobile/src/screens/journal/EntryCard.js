@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../styles/index.js';
+import { spacing } from '../../../styles/index.js';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { JournalEntryIcon } from '../../components/JournalEntryIcon.js';
@@ -10,14 +10,13 @@ import { createExcerpt } from '../../domain/journalSearch.js';
 import { UNREADABLE_ENTRY_TEXT } from '../../domain/journalSummary.js';
 import { formatCount } from '../../domain/labels.js';
 import { getMoodLabel } from '../../domain/moods.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
-import { PhotoThumbnail } from './JournalPhoto.js';
+import { PhotoThumbnail, useThumbnailSize } from './JournalPhoto.js';
 import { useEntryTitles } from './useEntryTitles.js';
 
 /** `query` moves the text preview to the first match of a search. */
 export const EntryCard = memo(function EntryCard({ entry, query }) {
   const navigation = useNavigation();
-  const thumbnailSize = useIsCompact() ? sizes.floatingButton : sizes.thumbnail;
+  const thumbnailSize = useThumbnailSize();
   const { dateTitle, cycleTitle } = useEntryTitles(entry.entryDate);
   const { tags = [], photoIds = [] } = entry;
   const isReadable = entry.status === 'readable';

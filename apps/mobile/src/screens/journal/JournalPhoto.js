@@ -3,8 +3,11 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, sizes } from '../../../styles/index.js';
 import { Icon } from '../../components/Icon.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useJournalQuery } from '../../hooks/useJournalQuery.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
+
+const COMPACT_THUMBNAIL_SIZE = 56;
 
 /** Returns `{ data: dataUri, error }` for a photo. */
 export function usePhotoUri({ entryId, photoId, variant }) {
@@ -28,7 +31,12 @@ export function DecryptedImage({ uri, ...imageProps }) {
   );
 }
 
-export function PhotoThumbnail({ entryId, photoId, size = sizes.thumbnail }) {
+/** Returns the size at which four thumbnails fit across a card. */
+export function useThumbnailSize() {
+  return useIsCompact() ? COMPACT_THUMBNAIL_SIZE : sizes.thumbnail;
+}
+
+export function PhotoThumbnail({ entryId, photoId, size }) {
   const styles = useStyles();
   const { data: uri, error } = usePhotoUri({ entryId, photoId, variant: 'thumbnail' });
   return (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { contentColumn, createShadow, sizes, spacing } from '../../../styles/index.js';
-import { Chip } from '../../components/Chip.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -15,6 +14,7 @@ import { EmptyJournal } from './EmptyJournal.js';
 import { EntryList } from './EntryList.js';
 import { JournalErrorState } from './JournalErrorState.js';
 import { KeyLostNotice } from './KeyLostNotice.js';
+import { PatternsButton } from './PatternsButton.js';
 import { SearchResults } from './SearchResults.js';
 import { useEntryPages } from './useEntryPages.js';
 
@@ -50,12 +50,11 @@ export function JournalScreen({ navigation }) {
     );
   }
 
-  const patternsButton = (
-    <Chip label="Your patterns" onPress={() => navigation.navigate('Patterns')} />
-  );
-
   return (
-    <Screen header={<TabHeader title="Journal" actions={patternsButton} />} isScrollable={false}>
+    <Screen
+      header={<TabHeader title="Journal" actions={<PatternsButton />} />}
+      isScrollable={false}
+    >
       <View style={styles.search}>
         <SearchField label="Search your notes" value={searchText} onChangeText={setSearchText} />
       </View>

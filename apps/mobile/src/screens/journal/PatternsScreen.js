@@ -54,7 +54,7 @@ export function PatternsScreen({ navigation }) {
         <PatternList {...range} />
       ) : (
         <EmptyState
-          title="Patterns follow your cycle"
+          title="No patterns yet"
           message="Once a period is logged, Ritu can tell which phase each note belongs to."
           action={{ label: 'Add a period', onPress: () => navigation.navigate('EditPeriodDates') }}
         />

@@ -6,9 +6,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectForecast } from '../../store/memberSelectors.js';
 
 /** Returns how an entry's date reads: "Yesterday", "March" and "Day 10 · Follicular" (or null). */
-export function useEntryTitles(entryDate) {
+export function useEntryTitles(entryDate, { isShort } = {}) {
   const forecast = useSelector(selectForecast);
-  const context = { today: forecast.today, formatters: useFormatters() };
+  const context = { today: forecast.today, formatters: useFormatters(), isShort };
   return {
     dateTitle: formatEntryDate(entryDate, context),
     monthTitle: formatEntryMonth(entryDate, context),

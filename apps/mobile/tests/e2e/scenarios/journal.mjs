@@ -152,6 +152,7 @@ export const scenarios = [
     name: 'journal-editor-plus',
     account: { plan: 'active' },
     async run(app) {
+      await openJournal(app, TEXT_ENTRIES);
       await openEditor(app);
       await app.press('Good', 'radio');
       await app.press('Calm', 'checkbox');

@@ -22,6 +22,15 @@ test('a note written from the day sheet marks that day', async () => {
   expect(await findButton(/day,? 2 March.*journal entry/)).toBeOnTheScreen();
 });
 
+test('a first note begun outside the Journal says that a reinstall loses it', async () => {
+  await openDay('2 March');
+
+  await press(/^Write a note, /);
+
+  await screen.findByLabelText('Your note');
+  expect(screen.getByText(/cannot be read after a reinstall/)).toBeOnTheScreen();
+});
+
 test('the day sheet opens each of the entries of its day', async () => {
   await openDay('2 March', [
     { entryDate: '2026-03-02', mood: 3, tags: ['Tired'] },

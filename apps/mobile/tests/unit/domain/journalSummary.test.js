@@ -14,6 +14,12 @@ test.each([
   expect(formatEntryDate(date, context)).toBe(expectedText);
 });
 
+test('formatEntryDate omits the weekday when isShort', () => {
+  const context = { today: '2026-10-05', formatters: getFormatters('en-GB'), isShort: true };
+
+  expect(formatEntryDate('2026-09-30', context)).toBe('30 September');
+});
+
 test.each([
   [{ mood: 3, text: ' Slow\n\nmorning ' }, 'Slow morning'],
   [{ mood: 3, tags: ['Tired'], photoIds: ['a', 'b'] }, 'Okay, Tired, 2 photos'],

@@ -7,6 +7,7 @@ import { MoodPicker } from '../../../components/MoodPicker.js';
 import { Note } from '../../../components/Note.js';
 import { Screen } from '../../../components/Screen.js';
 import { Text } from '../../../components/Text.js';
+import { EncryptionNote } from '../EncryptionNote.js';
 import { DeleteEntryButton } from './DeleteEntryButton.js';
 import { EntryHeader } from './EntryHeader.js';
 import { NoteFooter } from './NoteFooter.js';
@@ -85,6 +86,7 @@ export function EntryForm({ source }) {
         />
         <NoteFooter text={content.text} />
       </Card>
+      {source.isFirstEntry && <EncryptionNote />}
       {savedEntry && <DeleteEntryButton onDelete={editor.deleteEntry} />}
       <UnsavedChangesSheet
         isVisible={editor.isConfirmingClose}

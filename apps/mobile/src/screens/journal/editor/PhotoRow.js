@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { corners, sizes, spacing } from '../../../../styles/index.js';
+import { corners, spacing } from '../../../../styles/index.js';
 import { Dialog } from '../../../components/Dialog.js';
 import { Icon } from '../../../components/Icon.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme.js';
-import { PhotoThumbnail } from '../JournalPhoto.js';
+import { PhotoThumbnail, useThumbnailSize } from '../JournalPhoto.js';
 import { CameraOverlay } from './CameraOverlay.js';
 import { PhotoAccessDialog } from './PhotoAccessDialog.js';
 import { formatPhotoLabel, PhotoViewer } from './PhotoViewer.js';
@@ -17,6 +17,8 @@ const PENDING_LABEL = 'Encrypting photo';
 export function PhotoRow({ entryId, photoIds, photoImport, onRemove }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const tileSize = useThumbnailSize();
+  const tileStyle = [styles.tile, { width: tileSize, height: tileSize }];
   const [viewedIndex, setViewedIndex] = useState(null);
   const [photoIdToRemove, setPhotoIdToRemove] = useState(null);
   useAnnouncement(photoImport.pendingCount > 0 ? PENDING_LABEL : null);
@@ -40,7 +42,7 @@ export function PhotoRow({ entryId, photoIds, photoImport, onRemove }) {
           aria-label={formatPhotoLabel(index, photoIds)}
           onPress={() => setViewedIndex(index)}
         >
-          <PhotoThumbnail entryId={entryId} photoId={photoId} />
+          <PhotoThumbnail entryId={entryId} photoId={photoId} size={tileSize} />
         </Touchable>
       ))}
       {Array.from({ length: photoImport.pendingCount }, (_, index) => (
@@ -49,7 +51,7 @@ export function PhotoRow({ entryId, photoIds, photoImport, onRemove }) {
           accessible
           role="progressbar"
           aria-label={PENDING_LABEL}
-          style={styles.tile}
+          style={tileStyle}
         >
           <ActivityIndicator color={colors.link} aria-hidden />
         </View>
@@ -61,7 +63,7 @@ export function PhotoRow({ entryId, photoIds, photoImport, onRemove }) {
             aria-label={label}
             isDisabled={photoImport.isPicking}
             onPress={onPress}
-            style={styles.tile}
+            style={tileStyle}
           >
             <Icon name={icon} size="lg" color="link" />
           </Touchable>
@@ -101,8 +103,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     ...corners.control,
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.cardInset,

@@ -9,6 +9,7 @@ import { toEntryContent } from '../../../domain/journalEntry.js';
  * @property {import('../../../services/journal/journalReader.js').JournalEntry | null} savedEntry
  * @property {import('../../../domain/journalEntry.js').EntryContent} content
  * @property {boolean} isDraftRestored
+ * @property {boolean} [isFirstEntry]
  */
 
 function createSource({ savedEntry = null, draft }) {
@@ -39,5 +40,13 @@ export async function loadEditorSource(
   if (draft && !mood && !practiceId) return createSource({ draft });
 
   const content = toEntryContent({ mood, practiceId });
-  return { id: newEntryId, entryDate, savedEntry: null, content, isDraftRestored: false };
+  const isFirstEntry = (await repository.countEntries()) === 0;
+  return {
+    id: newEntryId,
+    entryDate,
+    savedEntry: null,
+    content,
+    isDraftRestored: false,
+    isFirstEntry,
+  };
 }
