@@ -25,7 +25,7 @@ export function AccountCard() {
     >
       <Scene phase={phase} style={styles.scene} />
       <View style={styles.text}>
-        <Text weight="semiBold" numberOfLines={2}>
+        <Text weight="semiBold" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
         <Text variant="label" color="textMuted">

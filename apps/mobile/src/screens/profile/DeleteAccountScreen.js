@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../../styles/index.js';
+import { sizes, spacing } from '../../../styles/index.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { FieldError } from '../../components/FieldError.js';
 import { Header } from '../../components/Header.js';
 import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -16,6 +15,8 @@ import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus.js';
 import { isOfflineError } from '../../services/apiClient.js';
 
 const CONFIRMATION_WORD = 'DELETE';
+// Keeps the button under the field above the keyboard.
+const KEYBOARD_CLEARANCE = sizes.control + spacing.x5l;
 
 function describeDeletionError(error) {
   return isOfflineError(error)
@@ -43,21 +44,8 @@ export function DeleteAccountScreen({ navigation }) {
     }
   }
 
-  const footer = (
-    <>
-      <FieldError message={errorMessage} />
-      <Button
-        variant="destructive"
-        label="Delete my account"
-        isDisabled={!isConfirmed}
-        isLoading={isDeleting}
-        onPress={deleteAccount}
-      />
-    </>
-  );
-
   return (
-    <Screen header={<Header title="Delete account" />} footer={footer}>
+    <Screen header={<Header title="Delete account" />} bottomOffset={KEYBOARD_CLEARANCE}>
       <Text role="heading" variant="heading">
         This cannot be undone
       </Text>
@@ -94,7 +82,15 @@ export function DeleteAccountScreen({ navigation }) {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
+        error={errorMessage}
         onChangeText={setConfirmation}
+      />
+      <Button
+        variant="destructive"
+        label="Delete my account"
+        isDisabled={!isConfirmed}
+        isLoading={isDeleting}
+        onPress={deleteAccount}
       />
     </Screen>
   );

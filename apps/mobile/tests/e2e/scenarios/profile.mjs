@@ -96,4 +96,14 @@ export const scenarios = [
     finish: app => app.waitForText("You're offline"),
   }),
   createScenario('credits', ['Credits']),
+  {
+    name: 'platform-sign-in-offline',
+    account: null,
+    async run(app) {
+      await app.findControl('Continue with Apple').waitFor();
+      await app.setOnline(false);
+      await app.press('Continue with Apple');
+      await app.waitForText("You're offline");
+    },
+  },
 ];
