@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { corners, sizes, spacing } from '../../styles/index.js';
+import { sceneBanner, spacing } from '../../styles/index.js';
 import { EVENT_FORMAT_LABELS } from '../domain/eventFormats.js';
 import { getEventSchedule } from '../domain/eventSchedule.js';
 import { formatCount } from '../domain/labels.js';
@@ -37,7 +37,7 @@ export function EventSummary({ event, children }) {
 
   return (
     <View style={styles.summary}>
-      <Scene phase={SCENE_BY_FORMAT[event.format]} style={styles.scene} />
+      <Scene phase={SCENE_BY_FORMAT[event.format]} style={sceneBanner} />
       <View style={styles.titles}>
         <Text role="heading" variant="title">
           {event.title}
@@ -81,7 +81,6 @@ function describeSeats({ capacity, seatsLeft, waitlistedCount }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  scene: { ...corners.hero, width: '100%', height: sizes.banner },
   titles: { gap: spacing.xxs },
   heading: { marginTop: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -41,5 +41,5 @@ export async function publishEvent(server, overrides) {
 
 export async function openEvent(event) {
   await openTab('Events');
-  await press(new RegExp(`^${event.title}, `));
+  await press(new RegExp(`^${event.title}`));
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, sizes, spacing } from '../../../styles/index.js';
+import { corners, sceneBanner, spacing } from '../../../styles/index.js';
 import { Card } from '../../components/Card.js';
 import { Skeleton } from '../../components/Skeleton.js';
 
@@ -24,6 +24,6 @@ export function EventDetailSkeleton() {
 
 const styles = StyleSheet.create({
   page: { gap: spacing.md },
-  scene: { ...corners.hero, height: sizes.banner, padding: spacing.md },
+  scene: { ...sceneBanner, padding: spacing.md },
   lines: { gap: spacing.lg },
 });

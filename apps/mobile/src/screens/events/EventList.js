@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { spacing } from '../../../styles/index.js';
-import { EventCard } from '../../components/EventCard.js';
 import { ScreenList } from '../../components/ScreenList.js';
 import { SkeletonList } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { selectIsConnected } from '../../store/deviceSlice.js';
 import { invalidateEvents } from '../../store/eventsApi.js';
+import { EventCard } from './EventCard.js';
 import { EventLoadError } from './EventLoadError.js';
 import { StaleDataBanner } from './StaleDataBanner.js';
 
@@ -17,7 +17,7 @@ import { StaleDataBanner } from './StaleDataBanner.js';
  * Event rows with the loading, error and stale states of their `query`.
  * @param {{ rows: { event, heading: string | null }[] }} props
  */
-export function EventList({ query, rows, emptyState, ...listProps }) {
+export function EventList({ query, rows, emptyState, isMonthShown, ...listProps }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { colors } = useTheme();
@@ -52,6 +52,7 @@ export function EventList({ query, rows, emptyState, ...listProps }) {
         )}
         <EventCard
           event={event}
+          isMonthShown={isMonthShown}
           onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
         />
       </View>

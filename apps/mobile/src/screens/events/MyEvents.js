@@ -11,6 +11,7 @@ export function MyEvents({ onBrowse }) {
   return (
     <EventList
       query={query}
+      isMonthShown
       rows={listRegisteredRows(query.currentData ?? [], nowMs)}
       emptyState={
         <EmptyState

@@ -21,6 +21,20 @@ function describeFailure(error) {
   return MESSAGE_BY_ERROR_CODE[error.code] ?? 'That did not go through. Please try again.';
 }
 
+/** `event` is what the member saw when they pressed the button. */
+function describeRegistration(event, status) {
+  if (status === 'registered') return 'You are registered.';
+  return event.seatsLeft > 0
+    ? 'The last seat was just taken, so you are on the waitlist.'
+    : 'You have joined the waitlist.';
+}
+
+function describeCancellation(event) {
+  return event.registrationStatus === 'waitlisted'
+    ? 'You have left the waitlist.'
+    : 'Your registration is cancelled.';
+}
+
 export function useRegistration(event) {
   const { haptics } = useAdapters();
   const { user } = useSession();
@@ -36,18 +50,13 @@ export function useRegistration(event) {
       return;
     }
     haptics.trigger('success');
-    if (data.status === 'waitlisted' && event.seatsLeft > 0) {
-      showToast({ message: 'The last seat was just taken, so you are on the waitlist.' });
-    }
+    showToast({ message: describeRegistration(event, data.status) });
     if (user.wantsEventUpdates) dispatch(enablePushes());
   }
 
   async function cancel() {
     const { error } = await sendCancellation(event.id);
-    if (error) showToast({ message: describeFailure(error) });
-    else if (event.registrationStatus === 'waitlisted')
-      showToast({ message: 'You have left the waitlist.' });
-    else showToast({ message: 'Your registration is cancelled.' });
+    showToast({ message: error ? describeFailure(error) : describeCancellation(event) });
   }
 
   return { register, cancel, isPending: registration.isLoading || cancellation.isLoading };
