@@ -6,6 +6,7 @@ import { contentColumn, corners, createShadow, sizes, spacing } from '../../styl
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { createThemedStyles } from '../hooks/useTheme.js';
 import { ToastContext } from '../hooks/useToast.js';
+import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -47,6 +48,13 @@ export function ToastHost({ children }) {
                 </Text>
               </Touchable>
             )}
+            <IconButton
+              icon="close"
+              label="Hide message"
+              variant="plain"
+              color="onSelected"
+              onPress={() => setToast(null)}
+            />
           </Animated.View>
         </View>
       )}
@@ -63,6 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     backgroundColor: colors.selected,
   },
-  message: { flex: 1, paddingHorizontal: spacing.base, paddingVertical: spacing.md },
-  action: { minHeight: sizes.control, justifyContent: 'center', paddingHorizontal: spacing.base },
+  message: { flex: 1, paddingStart: spacing.base, paddingVertical: spacing.md },
+  action: { minHeight: sizes.control, justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));
