@@ -7,12 +7,18 @@ import { Text } from './Text.js';
 const LABEL_COLORS = { warm: 'link', positive: 'onFertile', muted: 'textMuted' };
 
 /** @param {{ tone?: keyof LABEL_COLORS }} props */
-export function Badge({ label, icon, tone = 'warm', style }) {
+export function Badge({ label, icon, tone = 'warm', style, ...textProps }) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, tone === 'positive' && styles.positive, style]}>
       {icon && <Icon name={icon} size="xs" color={LABEL_COLORS[tone]} />}
-      <Text variant="caption" weight="semiBold" color={LABEL_COLORS[tone]} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semiBold"
+        color={LABEL_COLORS[tone]}
+        style={styles.label}
+        {...textProps}
+      >
         {label}
       </Text>
     </View>
