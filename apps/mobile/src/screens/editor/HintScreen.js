@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../../styles/index.js';
+import { spacing } from '../../../styles/index.js';
 import { Scene } from '../../components/art/Scene.js';
 import { Card } from '../../components/Card.js';
 import { FieldLabel } from '../../components/FieldLabel.js';
@@ -12,6 +12,7 @@ import { RecordLoader } from './form/RecordLoader.js';
 import { useRecordForm } from './form/useRecordForm.js';
 import { ShortTextFields } from './ShortTextFields.js';
 
+const SCENE_ASPECT_RATIO = 2.75;
 const ENERGY_OPTIONS = [{ value: null, label: 'Any' }, ...createOptions(ENERGY_LABELS)];
 
 export function HintScreen({ route }) {
@@ -48,6 +49,6 @@ function HintForm({ initialRecord }) {
 
 const styles = StyleSheet.create({
   preview: { padding: 0, overflow: 'hidden' },
-  scene: { height: sizes.medallionCompact },
+  scene: { width: '100%', aspectRatio: SCENE_ASPECT_RATIO },
   text: { padding: spacing.base },
 });

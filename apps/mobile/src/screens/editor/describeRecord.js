@@ -25,7 +25,9 @@ function describeEvent(event, { formatFullDate, formatTime }) {
     title: event.title,
     details: `${formatFullDate(date)}, ${formatTime(time)} · ${event.city}`,
     remark:
-      event.status === 'published' ? `${event.registeredCount} of ${event.capacity} seats` : null,
+      event.status === 'published'
+        ? `${event.registeredCount} of ${event.capacity} registered`
+        : null,
   };
 }
 

@@ -66,6 +66,20 @@ test('a time that the clock change skips is refused', async () => {
   expect(await screen.findByText(/The clocks go forward and skip this time/)).toBeOnTheScreen();
 });
 
+test('a zone that the phone lacks is refused', async () => {
+  const { phone } = await openEvent();
+  const data = { items: [{ name: 'Europe/Unknown', description: 'New zone' }] };
+  phone.network.intercept((config, send) =>
+    config.url.endsWith('/time-zones') ? { status: 200, data } : send(config)
+  );
+  await press(/^Venue’s time zone/);
+
+  await press(/^Europe\/Unknown/, 'radio');
+
+  expect(await screen.findByText(/does not know that zone/)).toBeOnTheScreen();
+  expect(screen.getByText('Europe/Berlin')).toBeOnTheScreen();
+});
+
 test('the preview shows unsaved changes as members would see them', async () => {
   await openEvent();
   await enterText('Seats', '8');

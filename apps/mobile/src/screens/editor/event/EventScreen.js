@@ -20,7 +20,6 @@ function EventForm({ initialRecord }) {
   const recordForm = useRecordForm({ definition: eventForm, initialRecord, defaults });
   const { record, values, warnings, loadRecord } = recordForm;
   const status = record?.status ?? 'draft';
-  const previewEvent = toPreviewEvent(values, record);
   const cancelRow = status === 'published' && (
     <CancelEventRow eventId={record.id} onCancelled={loadRecord} />
   );
@@ -31,12 +30,12 @@ function EventForm({ initialRecord }) {
       {status === 'cancelled' ? (
         <>
           <Banner message="A cancelled event cannot be changed. Duplicate it to run it on another day." />
-          <EventSummary event={previewEvent} />
+          <EventSummary event={record} />
         </>
       ) : (
         <>
           <EventFields values={values} warnings={warnings} />
-          <EventPreviewRow event={previewEvent} />
+          <EventPreviewRow event={toPreviewEvent(values, record)} />
         </>
       )}
     </RecordFormLayout>

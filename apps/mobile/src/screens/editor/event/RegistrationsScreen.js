@@ -64,10 +64,12 @@ function RegistrationRow({ registration: { email, status, position } }) {
           {position}
         </Text>
       </View>
-      <Text selectable style={styles.email}>
-        {email}
-      </Text>
-      <Badge {...badge} />
+      <View style={styles.body}>
+        <Text selectable style={styles.email}>
+          {email}
+        </Text>
+        <Badge {...badge} />
+      </View>
     </Card>
   );
 }
@@ -82,5 +84,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.cardInset,
   },
-  email: { flex: 1, minWidth: 0 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  email: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -3,17 +3,22 @@ import { useController } from 'react-hook-form';
 import { SelectField } from '../../../components/SelectField.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { formatTimeZoneName } from '../../../domain/editor/timeZoneSearch.js';
+import { isValidTimeZone } from '../../../domain/zonedTime.js';
+import { useToast } from '../../../hooks/useToast.js';
 import { useListTimeZonesQuery } from '../../../store/editorApi.js';
 import { TimeZonePicker } from './TimeZonePicker.js';
 
 export function TimeZoneField() {
   const { field, fieldState } = useController({ name: 'timeZone', rules: { deps: ['startsAt'] } });
+  const showToast = useToast();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const query = useListTimeZonesQuery(undefined, { skip: !isPickerVisible });
 
   function selectTimeZone(name) {
     setIsPickerVisible(false);
-    field.onChange(name);
+    // The list is the server's, and an older phone may lack one of its zones.
+    if (isValidTimeZone(name)) field.onChange(name);
+    else showToast({ message: 'This phone does not know that zone. Choose a nearby city.' });
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { MAX_CELL_FONT_SCALE } from '../../../../styles/index.js';
 import { Dialog } from '../../../components/Dialog.js';
 import { Header } from '../../../components/Header.js';
 import { ListGroup } from '../../../components/ListGroup.js';
@@ -20,6 +21,9 @@ export function RecordFormLayout({ recordForm, actionRows, children }) {
   const leaveDialogProps = useUnsavedChangesGuard(hasUnsavedChanges);
   const { noun } = RECORD_TYPES[definition.type];
   const status = record?.status ?? 'draft';
+  const isReadOnly = status === 'cancelled';
+  const editVerb = record ? 'Edit' : 'New';
+  const verb = isReadOnly ? 'View' : editVerb;
   const scrollViewRef = useRef(null);
 
   function openCopy() {
@@ -33,11 +37,11 @@ export function RecordFormLayout({ recordForm, actionRows, children }) {
         ref={scrollViewRef}
         header={
           <Header
-            title={`${record ? 'Edit' : 'New'} ${noun}`}
-            trailing={<StatusBadge status={status} />}
+            title={`${verb} ${noun}`}
+            trailing={<StatusBadge status={status} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} />}
           />
         }
-        footer={status !== 'cancelled' && <SaveButtons recordForm={recordForm} />}
+        footer={!isReadOnly && <SaveButtons recordForm={recordForm} />}
       >
         {children}
         {record && (

@@ -8,7 +8,7 @@ import {
 import { describeSaveError } from './describeSaveError.js';
 import { useWordingWarnings } from './useWordingWarnings.js';
 
-const INVALID_FIELDS_MESSAGE = 'Not saved yet. A marked field needs another look.';
+const INVALID_FIELDS_MESSAGE = 'Not saved yet. See the marked fields.';
 
 /**
  * @typedef {object} FormDefinition The pure rules of one record type; see domain/editor.

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { borderWidths, corners, spacing } from '../../../../styles/index.js';
+import { borderWidths, corners, MAX_CELL_FONT_SCALE, spacing } from '../../../../styles/index.js';
 import { POSE_NAMES } from '../../../components/art/poseImages.js';
 import { Button } from '../../../components/Button.js';
 import { SearchField } from '../../../components/SearchField.js';
@@ -32,7 +32,12 @@ export function PosePicker({ value, phase, emptyLabel, onSelect }) {
         <View style={[styles.frame, isSelected && styles.selectedFrame]}>
           <PoseThumbnail pose={pose} phase={phase} style={styles.thumbnail} />
         </View>
-        <Text variant="caption" weight={isSelected ? 'bold' : 'medium'} align="center">
+        <Text
+          variant="caption"
+          weight={isSelected ? 'bold' : 'medium'}
+          align="center"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {formatPoseName(pose)}
         </Text>
       </Touchable>

@@ -28,7 +28,7 @@ export function useCoverageGuard() {
     dialogProps: {
       isVisible: question !== null,
       title: 'This leaves a gap',
-      message: `No free practice would be left for:\n${pairs}`,
+      message: `No free practice would fit:\n${pairs}`,
       confirmLabel: question?.status === 'draft' ? 'Unpublish anyway' : 'Save anyway',
       cancelLabel: 'Keep it as it is',
       onConfirm: () => answerQuestion(true),
