@@ -97,7 +97,8 @@ const summaryRules = markup`
 const entryRules = markup`
   article { padding-bottom: 16px; }
   article > p, .photos { margin: 6px 0 0 48px; }
-  .opening { break-inside: avoid; break-after: avoid; }
+  .opening { break-inside: avoid; }
+  .opening:not(:last-child), .prompt:not(:last-child) { break-after: avoid; }
   .banner { position: relative; margin-top: 10px; border-radius: 14px; overflow: hidden; }
   .banner h3 { position: absolute; left: 20px; top: 50%; margin-top: -14px; font-size: 22px; line-height: 28px; }
   header { position: relative; min-height: 52px; padding: 15px 0 0 48px; border-top: 1px solid ${colors.divider}; }
@@ -105,7 +106,7 @@ const entryRules = markup`
   header .face { position: absolute; left: 0; top: 16px; width: 36px; height: 36px; }
   header span.face { border: 1.5px solid ${colors.divider}; border-radius: 50%; }
   h4 { font-size: 15px; }
-  .prompt { font: 16px/22px ${serif}, serif; color: ${colors.link}; break-after: avoid; }
+  .prompt { font: 16px/22px ${serif}, serif; color: ${colors.link}; }
   .text { white-space: pre-wrap; orphans: 3; widows: 3; }
   .tags span {
     display: inline-block; margin: 2px 6px 0 0; padding: 1px 9px; border-radius: 8px;
