@@ -8,6 +8,7 @@ import { readLaunchPractices } from '../support/practiceFixtures.js';
 
 const POSE_DIRECTORY = path.resolve(__dirname, '../../assets/poses');
 const SOUND_DIRECTORY = path.resolve(__dirname, '../../assets/sounds');
+const OPENAPI_PATH = path.resolve(__dirname, '../../../../services/api/openapi/v1.json');
 const launchPractices = readLaunchPractices();
 
 test('every pose file is registered', () => {
@@ -23,12 +24,12 @@ test.each(POSE_NAMES)('%s uses the skin colour that .svgrrc replaces', poseName 
   expect(readFileSync(path.join(POSE_DIRECTORY, `${poseName}.svg`), 'utf8')).toContain(skinColor);
 });
 
-test('the app has every pose that the launch practices name', () => {
-  const poseNames = launchPractices
-    .flatMap(practice => [practice.coverPose, ...practice.steps.map(step => step.pose)])
-    .filter(Boolean);
+test('the app has every pose that the API accepts', () => {
+  const { paths } = JSON.parse(readFileSync(OPENAPI_PATH, 'utf8'));
+  const { schema } = paths['/v1/editor/practices'].post.requestBody.content['application/json'];
+  const apiPoseNames = schema.properties.coverPose.enum.filter(Boolean);
 
-  expect(POSE_NAMES).toEqual(expect.arrayContaining(poseNames));
+  expect(new Set(POSE_NAMES)).toEqual(new Set(apiPoseNames));
 });
 
 test('the launch practices show at least four skin tones', () => {

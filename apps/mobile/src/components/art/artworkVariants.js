@@ -6,7 +6,7 @@ export function getArtworkPhase(practice, preferredPhase) {
   return practice.phases.includes(preferredPhase) ? preferredPhase : practice.phases[0];
 }
 
-/** Figures stand on the light palette in both schemes: hair and leggings vanish on a night sky. */
+/** Covers use the light palette in both schemes: hair and leggings vanish on a night sky. */
 export function getCoverPalette(phase) {
   return phasePalettes[phase].light;
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { contentColumn, phasePalettes, spacing } from '../../../styles/index.js';
-import { Banner } from '../../components/Banner.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -12,6 +11,7 @@ import { formatPracticeLength } from '../../domain/practiceLabels.js';
 import { useBottomInset } from '../../hooks/useBottomInset.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { preferencesChanged, selectPreferences } from '../../store/preferencesSlice.js';
+import { AudioFailureNotice } from './AudioFailureNotice.js';
 import { CurrentStep } from './CurrentStep.js';
 import { LeaveDialog } from './LeaveDialog.js';
 import { PlayerControls } from './PlayerControls.js';
@@ -63,11 +63,7 @@ export function ActivePractice({ practice, phase, controller, playback }) {
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {playback.audioStatus === 'failed' && (
-          <Banner
-            icon="volume-mute-outline"
-            message="The audio did not load. The steps keep time without it."
-            actions={[{ label: 'Try again', onPress: controller.retryAudio }]}
-          />
+          <AudioFailureNotice onRetry={controller.retryAudio} />
         )}
         <PlayerStage practice={practice} phase={phase} playback={playback} />
         <CurrentStep
@@ -96,7 +92,7 @@ export function ActivePractice({ practice, phase, controller, playback }) {
       <Dialog
         isVisible={!preferences.hasSeenPracticeNotice}
         title="Go at your own pace"
-        message="Skip anything uncomfortable, and rest whenever you like. You know your body best."
+        message="Skip anything uncomfortable, and rest whenever you like."
         confirmLabel="Begin"
         cancelLabel="Not now"
         onConfirm={() => changePreferences({ hasSeenPracticeNotice: true })}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  cancelAnimation,
   Easing,
   useAnimatedStyle,
   useReducedMotion,
@@ -41,6 +42,8 @@ function useBreathLevel(breath, isAdvancing) {
     if (!breath || isMotionReduced) {
       level.value = withTiming(UNPACED_LEVEL, { duration: motion.pulseDurationMs });
     } else if (isAdvancing) {
+      // withTiming keeps the start time of a running animation to the same value, and ends early.
+      cancelAnimation(level);
       const duration = breath.remainingSec * 1000;
       level.value = withTiming(breath.endLevel, { duration, easing: Easing.linear });
     } else {

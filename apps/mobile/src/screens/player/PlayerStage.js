@@ -4,24 +4,26 @@ import { Scene } from '../../components/art/Scene.js';
 import { BreathPacer } from './BreathPacer.js';
 import { YogaStage } from './YogaStage.js';
 
-function StageContent({ practice, phase, playback }) {
-  const { step, breath, isAdvancing } = playback;
-  if (practice.type === 'breathing' || breath) {
-    return <BreathPacer phase={phase} breath={breath} isAdvancing={isAdvancing} />;
-  }
-  if (practice.type === 'yoga') return <YogaStage practice={practice} phase={phase} step={step} />;
-  return <Scene phase={phase} style={[StyleSheet.absoluteFill, corners.hero]} />;
-}
-
 /** The picture of the current step. It takes the height that the text and controls leave. */
-export function PlayerStage(props) {
+export function PlayerStage({ practice, phase, playback: { step, breath, isAdvancing } }) {
+  if (practice.type === 'breathing' || breath) {
+    return (
+      <View style={[styles.stage, styles.pacerStage]}>
+        <BreathPacer phase={phase} breath={breath} isAdvancing={isAdvancing} />
+      </View>
+    );
+  }
+  if (practice.type === 'meditation') {
+    return <Scene phase={phase} style={[styles.stage, corners.hero]} />;
+  }
   return (
     <View style={styles.stage}>
-      <StageContent {...props} />
+      <YogaStage practice={practice} phase={phase} step={step} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: sizes.banner, maxHeight: sizes.contentMaxWidth },
+  stage: { flexGrow: 1, minHeight: sizes.coverLarge, maxHeight: sizes.contentMaxWidth },
+  pacerStage: { minHeight: sizes.banner },
 });

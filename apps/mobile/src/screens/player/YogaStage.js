@@ -1,17 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
-import { corners } from '../../../styles/index.js';
+import { corners, phasePalettes } from '../../../styles/index.js';
 import { getCoverPalette, getSkinTone } from '../../components/art/artworkVariants.js';
 import { Pose } from '../../components/art/Pose.js';
 import { PoseStage } from '../../components/art/PoseStage.js';
 import { formatPoseName } from '../../domain/practiceLabels.js';
-import { createThemedStyles } from '../../hooks/useTheme.js';
+import { useTheme } from '../../hooks/useTheme.js';
 
-// The stage is light in both schemes, and at this size it would glare in a dark room.
-const DARK_SCHEME_DIMMING = 0.22;
+/** A cover's pale sky would glare at this size in a dark room, so it deepens to dusk. */
+function getDuskPalette(phase) {
+  const { light, dark } = phasePalettes[phase];
+  return {
+    skyTop: dark.hillFar,
+    skyBottom: light.hillMiddle,
+    hillFar: light.skyTop,
+    hillMiddle: light.hillNear,
+  };
+}
 
 export function YogaStage({ practice, phase, step }) {
-  const styles = useStyles();
+  const { scheme } = useTheme();
+  const palette = scheme === 'dark' ? getDuskPalette(phase) : getCoverPalette(phase);
   const poseName = step.pose ?? practice.coverPose;
 
   return (
@@ -21,7 +30,7 @@ export function YogaStage({ practice, phase, step }) {
       aria-label={poseName ? `${formatPoseName(poseName)} pose` : step.title}
       style={StyleSheet.absoluteFill}
     >
-      <PoseStage palette={getCoverPalette(phase)} style={styles.stage}>
+      <PoseStage palette={palette} style={styles.stage}>
         <LayoutAnimationConfig skipEntering skipExiting>
           <Animated.View
             key={`${poseName}/${step.isMirrored}`}
@@ -38,16 +47,10 @@ export function YogaStage({ practice, phase, step }) {
           </Animated.View>
         </LayoutAnimationConfig>
       </PoseStage>
-      <View style={[StyleSheet.absoluteFill, styles.dimmer]} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ scheme, colors }) => ({
+const styles = StyleSheet.create({
   stage: { ...corners.hero, flex: 1 },
-  dimmer: {
-    ...corners.hero,
-    backgroundColor: colors.screenGradient[0],
-    opacity: scheme === 'dark' ? DARK_SCHEME_DIMMING : 0,
-  },
-}));
+});

@@ -2,7 +2,9 @@ import { formatEnergyFit, formatPracticeLength } from '../../domain/practiceLabe
 
 /** Returns "Yoga · 12 min · High energy". */
 export function formatPracticeDetails(practice) {
-  return `${formatPracticeLength(practice)} · ${formatEnergyFit(practice.energyFit)}`;
+  // No-break spaces move the energy to the next line as a whole on a narrow phone.
+  const energyFit = formatEnergyFit(practice.energyFit).replaceAll(' ', '\u00A0');
+  return `${formatPracticeLength(practice)} · ${energyFit}`;
 }
 
 /** Returns the spoken label of a row from `listLibraryItems`, in the order of its visible text. */
