@@ -6,20 +6,19 @@ function createFakePlayer({ source, isLooping, lockScreenMetadata, onStatus }, d
     source,
     lockScreenMetadata,
     positionSec: 0,
-    playCount: 0,
     isPlaying: false,
     isMuted: false,
     isReleased: false,
 
     play() {
       player.isPlaying = true;
-      player.playCount += 1;
       queueStatus();
     },
     pause() {
       player.isPlaying = false;
       queueStatus();
     },
+    isPlayingNow: () => player.isPlaying,
     async seekTo(positionSec) {
       player.positionSec = positionSec;
     },
@@ -66,13 +65,14 @@ function createFakePlayer({ source, isLooping, lockScreenMetadata, onStatus }, d
 
 /**
  * Silent players that move only when a test calls `advance`. Calling `pause` or `play` on one
- * directly acts as a phone call or a lock-screen control does.
+ * directly acts as a lock-screen control does.
  *
  * A URI loads only when `recordingDurations` has its length in seconds.
  */
 export function createFakeAudio() {
   const players = [];
   const recordingDurations = new Map();
+  let interruptedPlayers = [];
 
   return {
     players,
@@ -85,6 +85,15 @@ export function createFakeAudio() {
       const player = createFakePlayer(options, durationSec);
       players.push(player);
       return player;
+    },
+
+    /** Like expo-audio, pauses every playing player for a call and resumes them after it. */
+    startInterruption() {
+      interruptedPlayers = players.filter(player => player.isPlaying);
+      interruptedPlayers.forEach(player => player.pause());
+    },
+    endInterruption() {
+      interruptedPlayers.filter(player => !player.isReleased).forEach(player => player.play());
     },
 
     getLockScreenPlayer: () =>

@@ -59,6 +59,8 @@ export function createAudio() {
       return {
         play: () => player.play(),
         pause: () => player.pause(),
+        /** The native player's state now, which status events trail. */
+        isPlayingNow: () => !player.paused,
         // Without zero tolerances, iOS may land anywhere in the file.
         seekTo: positionSec => player.seekTo(positionSec, 0, 0),
         setMuted(isMuted) {

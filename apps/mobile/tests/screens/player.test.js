@@ -86,7 +86,10 @@ describe('while playing', () => {
   test('stays at 4:00 after a call, and rewinds to 3:45', async () => {
     const phone = await startYoga();
     await advancePlayback(phone, 240);
-    await act(async () => phone.adapters.audio.getLockScreenPlayer().pause());
+    await phone.setAppState('background');
+    await act(async () => phone.adapters.audio.startInterruption());
+    await act(async () => phone.adapters.audio.endInterruption());
+    await phone.setAppState('active');
     expect(screen.getByText('Step 2 of 3 · Paused')).toBeOnTheScreen();
 
     await press('Back 15 seconds');

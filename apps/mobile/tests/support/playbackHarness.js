@@ -13,12 +13,11 @@ export function createPlaybackHarness(practice = createPractice()) {
   const speech = createFakeSpeech();
   const fileSystem = createFakeFileSystem();
   const haptics = { trigger: jest.fn() };
-  const appState = { getState: jest.fn(() => 'active') };
   const onSessionEnd = jest.fn();
   const controller = createPlaybackController({
     practice,
     phase: 'follicular',
-    adapters: { audio, speech, haptics, appState, clock: { now: () => Date.now() } },
+    adapters: { audio, speech, haptics, clock: { now: () => Date.now() } },
     recordingCache: createRecordingCache({ fileSystem, userId: 'user-1' }),
     onSessionEnd,
   });
@@ -30,7 +29,6 @@ export function createPlaybackHarness(practice = createPractice()) {
     speech,
     fileSystem,
     haptics,
-    appState,
     onSessionEnd,
     controller,
     flushPromises,
@@ -45,12 +43,18 @@ export function createPlaybackHarness(practice = createPractice()) {
         audio.getLockScreenPlayer()?.advance(STATUS_INTERVAL_MS / 1000);
       }
     },
-    /** Pauses the native player, as a call does. */
-    async interrupt() {
-      const player = audio.getLockScreenPlayer();
-      player.pause();
+    async startCall() {
+      audio.startInterruption();
       await flushPromises();
-      return player;
+    },
+    async endCall() {
+      audio.endInterruption();
+      await flushPromises();
+    },
+    /** @param {'play' | 'pause'} command */
+    async sendRemoteCommand(command, player = audio.getLockScreenPlayer()) {
+      player[command]();
+      await flushPromises();
     },
     countBells: () => audio.players.filter(player => player.source.soundName === 'bell').length,
   };

@@ -102,6 +102,7 @@ export function createAudioTrack({
       pendingSeek = { positionSec };
       if (isLoaded) applyPendingSeek();
     },
+    isPlayingNow: () => player.isPlayingNow(),
     setMuted: isMuted => player.setMuted(isMuted),
     release() {
       isReleased = true;

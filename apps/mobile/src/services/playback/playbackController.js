@@ -1,8 +1,8 @@
 import { PRACTICE_TYPE_LABELS } from '../../domain/labels.js';
 import { buildTimeline, getTimelinePoint, REWIND_SEC } from '../../domain/practiceTimeline.js';
-import { createAudioTrack } from './audioTrack.js';
 import { createPlayhead } from './playhead.js';
 import { createPracticeCues } from './practiceCues.js';
+import { createPracticeTrack } from './practiceTrack.js';
 
 const REFRESH_INTERVAL_MS = 100;
 // The position runs at most this far past the last status event. A call can suspend the app
@@ -23,7 +23,7 @@ function getDisplayKey({ status, audioStatus, timeline, positionSec, stepIndex, 
  * @param {object} options
  * @param {import('../../api/schema').components['schemas']['Practice']} options.practice
  * @param {string} options.phase selects the bundled loop
- * @param {object} options.adapters audio, speech, haptics, clock and appState
+ * @param {object} options.adapters audio, speech, haptics and clock
  * @param {ReturnType<import('./recordingCache.js').createRecordingCache>} options.recordingCache
  * @param {(session: { startedAtMs: number, completed: boolean }) => void} options.onSessionEnd
  *   called once: at the end, or on close() after any progress
@@ -35,7 +35,7 @@ export function createPlaybackController({
   recordingCache,
   onSessionEnd,
 }) {
-  const { audio, clock, appState } = adapters;
+  const { audio, clock } = adapters;
   const hasRecording = Boolean(practice.audioUrl);
   const playhead = createPlayhead(clock);
   const cues = createPracticeCues(adapters);
@@ -121,9 +121,6 @@ export function createPlaybackController({
 
   function handleExternalChange(isPlaying) {
     setStatus(isPlaying ? 'playing' : 'paused');
-    // After a call, expo-audio resumes the players that it paused. A new player stays paused.
-    // In the background the player is kept: Android would not let a new one take the lock screen.
-    if (!isPlaying && appState.getState() !== 'background') loadTrack();
     refresh();
   }
 
@@ -150,7 +147,7 @@ export function createPlaybackController({
       await audio.configureSession();
       const uri = hasRecording ? await recordingCache.resolveUri(practice) : null;
       if (loadId !== loadCount) return;
-      track = createAudioTrack({
+      track = createPracticeTrack({
         audio,
         source: hasRecording ? { uri } : { soundName: phase },
         isLooping: !hasRecording,

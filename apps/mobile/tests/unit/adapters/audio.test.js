@@ -84,6 +84,13 @@ test('reports an interruption as a pause', () => {
   expect(readStatus({ playing: false, isBuffering: false }).isPlaying).toBe(false);
 });
 
+test('reads the playing state from the native player, without a status event', () => {
+  const player = createAudio().createPlayer({ source: { soundName: 'bell' } });
+  nativePlayer.paused = false;
+
+  expect(player.isPlayingNow()).toBe(true);
+});
+
 test('reports a native error as a failure', () => {
   expect(readStatus({ playing: false, error: 'Source error' }).hasFailed).toBe(true);
 });

@@ -37,27 +37,66 @@ describe.each([
     expect(controller.getSnapshot().positionSec).toBe(15);
   });
 
-  test('stays paused at 4:00 when the system resumes its player after a call', async () => {
+  test('stays paused at 4:00 when the system resumes its players after a call', async () => {
     harness.advanceAudio(240);
-    const interruptedPlayer = await harness.interrupt();
+    await harness.startCall();
     await jest.advanceTimersByTimeAsync(180000);
-    interruptedPlayer.play();
-    await harness.flushPromises();
+    await harness.endCall();
+    harness.advanceAudio(5);
 
     expect(controller.getSnapshot()).toMatchObject({ status: 'paused', positionSec: 240 });
+  });
+
+  test('leaves no player playing after a call', async () => {
+    await harness.startCall();
+    await harness.endCall();
+
+    expect(harness.audio.players.filter(player => player.isPlaying)).toEqual([]);
+  });
+
+  test('resumes from the lock screen after a call', async () => {
+    await harness.startCall();
+    await harness.endCall();
+    await harness.sendRemoteCommand('play');
+    harness.advanceAudio(5);
+
+    expect(controller.getSnapshot()).toMatchObject({ status: 'playing', positionSec: 5 });
+  });
+
+  test('stays paused after a call that follows a resume from the lock screen', async () => {
+    await harness.sendRemoteCommand('pause');
+    await harness.sendRemoteCommand('play');
+    await harness.startCall();
+    await harness.endCall();
+
+    expect(controller.getSnapshot().status).toBe('paused');
+  });
+
+  test.each([
+    [['pause'], false],
+    [['pause', 'play'], true],
+  ])('follows the commands %j that a headset sends to the probe', async (commands, isPlaying) => {
+    const probePlayer = harness.audio.players.find(player => !player.lockScreenMetadata);
+    for (const command of commands) await harness.sendRemoteCommand(command, probePlayer);
+
+    expect(harness.audio.getLockScreenPlayer().isPlaying).toBe(isPlaying);
+  });
+
+  test('makes one player audible', () => {
+    expect(harness.audio.players.filter(player => !player.isMuted)).toHaveLength(1);
   });
 
   test('does not count a call whose pause event arrives after it', async () => {
     harness.advanceAudio(240);
     await jest.advanceTimersByTimeAsync(900000);
-    await harness.interrupt();
+    await harness.startCall();
 
     expect(Math.floor(controller.getSnapshot().positionSec)).toBe(240);
   });
 
   test('rewinds to 3:45 after a call at 4:00 and continues from there', async () => {
     harness.advanceAudio(240);
-    await harness.interrupt();
+    await harness.startCall();
     controller.rewind();
     await harness.play();
     harness.advanceAudio(1);
@@ -79,11 +118,9 @@ describe.each([
   });
 
   test('resumes from the lock screen', async () => {
-    harness.appState.getState.mockReturnValue('background');
     harness.advanceAudio(20);
-    const player = await harness.interrupt();
-    player.play();
-    await harness.flushPromises();
+    await harness.sendRemoteCommand('pause');
+    await harness.sendRemoteCommand('play');
     harness.advanceAudio(5);
 
     expect(controller.getSnapshot()).toMatchObject({ status: 'playing', positionSec: 25 });
