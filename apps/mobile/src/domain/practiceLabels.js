@@ -20,6 +20,13 @@ export function formatEnergyFit(energyFit) {
   return labels.length === 2 ? `${labels[0]} or ${labels[1].toLowerCase()}` : 'Any energy';
 }
 
+/** Returns "Yoga · 12 min · High energy". */
+export function formatPracticeDetails(practice) {
+  // No-break spaces move the energy to the next line as a whole on a narrow phone.
+  const energyFit = formatEnergyFit(practice.energyFit).replaceAll(' ', '\u00A0');
+  return `${formatPracticeLength(practice)} · ${energyFit}`;
+}
+
 /** Returns "in 4, out 6", or "in 4, hold 2, out 6, rest 2". */
 export function formatBreathPattern({ inhaleSec, holdSec, exhaleSec, restSec }) {
   return Object.entries({ in: inhaleSec, hold: holdSec, out: exhaleSec, rest: restSec })

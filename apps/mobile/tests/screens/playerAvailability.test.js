@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { press } from '../support/interactions.js';
 import { launchSignedIn } from '../support/launchApp.js';
-import { buyMonthlyPlan, pressLockedPractice } from '../support/plus.js';
+import {
+  buyMonthlyPlan,
+  findPaywall,
+  pressLockedPractice,
+  setServerPlan,
+} from '../support/plus.js';
 import { advancePlayback, overridePractice, startPractice } from '../support/practices.js';
 import { setUpApiServer } from '../support/setUpApiServer.js';
 
@@ -13,18 +18,45 @@ function failCatalogueRequests(phone) {
   );
 }
 
-test('offers a retry when the steps of a newly unlocked practice did not load', async () => {
+/** Buys Plus from a locked practice whose steps then fail to load, and restores the network. */
+async function unlockPracticeWithoutSteps() {
   const phone = await launchSignedIn(server);
   await pressLockedPractice();
   failCatalogueRequests(phone);
   await buyMonthlyPlan();
   await screen.findByText("You're offline");
   await waitFor(() => expect(screen.getByRole('button', { name: 'Try again' })).not.toBeBusy());
-
   phone.network.intercept();
+  return phone;
+}
+
+test('offers a retry when the steps of a newly unlocked practice did not load', async () => {
+  await unlockPracticeWithoutSteps();
+
   await press('Try again');
 
   expect(await screen.findByRole('button', { name: 'Begin' })).toBeOnTheScreen();
+});
+
+describe('when Plus is refunded before the practice opens', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await unlockPracticeWithoutSteps();
+    await setServerPlan(server, phone, 'refunded');
+    await press('Try again');
+    await screen.findByText('This practice is part of Ritu Plus');
+  });
+
+  test('plays nothing', () => {
+    expect(phone.adapters.audio.players).toEqual([]);
+  });
+
+  test('leads to the Paywall', async () => {
+    await press('See Ritu Plus');
+
+    expect(await findPaywall()).toBeOnTheScreen();
+  });
 });
 
 test('says so when the practice has left the catalogue', async () => {

@@ -1,8 +1,8 @@
 import { Card } from '../../components/Card.js';
 import { FieldLabel } from '../../components/FieldLabel.js';
 import { Note } from '../../components/Note.js';
+import { PromptCard } from '../../components/PromptCard.js';
 import { promptForm } from '../../domain/editor/textForms.js';
-import { PromptRow } from '../journal/editor/PromptRow.js';
 import { RecordFormLayout } from './form/RecordFormLayout.js';
 import { RecordLoader } from './form/RecordLoader.js';
 import { useRecordForm } from './form/useRecordForm.js';
@@ -21,7 +21,7 @@ function PromptForm({ initialRecord }) {
       <ShortTextFields warnings={recordForm.warnings} placeholder="An open question" />
       <FieldLabel>Preview</FieldLabel>
       <Card>
-        <PromptRow prompt={{ current: { promptText }, hasPhase: true }} />
+        <PromptCard text={promptText} hasPhase />
       </Card>
       <Note icon="sparkles-outline">Plus members see this above a new note.</Note>
     </RecordFormLayout>

@@ -1,11 +1,11 @@
 import { ENERGY_LABELS, PHASE_LABELS } from '../../domain/labels.js';
-import { formatEnergyFit, formatPracticeLength } from '../../domain/practiceLabels.js';
+import { formatPracticeDetails } from '../../domain/practiceLabels.js';
 import { toZonedTime } from '../../domain/zonedTime.js';
 
 function describePractice(practice) {
   return {
     title: practice.title,
-    details: `${formatPracticeLength(practice)} · ${formatEnergyFit(practice.energyFit)}`,
+    details: formatPracticeDetails(practice),
     remark: practice.isPremium ? 'Plus' : null,
   };
 }

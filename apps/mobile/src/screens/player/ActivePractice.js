@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { contentColumn, phasePalettes, spacing } from '../../../styles/index.js';
+import { StepStage } from '../../components/art/StepStage.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -15,7 +16,6 @@ import { AudioFailureNotice } from './AudioFailureNotice.js';
 import { CurrentStep } from './CurrentStep.js';
 import { LeaveDialog } from './LeaveDialog.js';
 import { PlayerControls } from './PlayerControls.js';
-import { PlayerStage } from './PlayerStage.js';
 import { StepListSheet } from './StepListSheet.js';
 import { StepProgress } from './StepProgress.js';
 
@@ -65,7 +65,13 @@ export function ActivePractice({ practice, phase, controller, playback }) {
         {playback.audioStatus === 'failed' && (
           <AudioFailureNotice onRetry={controller.retryAudio} />
         )}
-        <PlayerStage practice={practice} phase={phase} playback={playback} />
+        <StepStage
+          practice={practice}
+          phase={phase}
+          step={playback.step}
+          breath={playback.breath}
+          isAdvancing={playback.isAdvancing}
+        />
         <CurrentStep
           playback={playback}
           isReadAloud={playback.hasVoiceGuide && preferences.isVoiceEnabled}

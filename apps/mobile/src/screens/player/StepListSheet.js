@@ -2,8 +2,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { corners, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../../styles/index.js';
 import { getCoverPalette, getSkinTone } from '../../components/art/artworkVariants.js';
-import { Pose } from '../../components/art/Pose.js';
-import { PoseStage } from '../../components/art/PoseStage.js';
+import { PoseThumbnail } from '../../components/art/PoseThumbnail.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -12,10 +11,10 @@ import { createThemedStyles } from '../../hooks/useTheme.js';
 
 function StepThumbnail({ practice, phase, step, stepNumber }) {
   const styles = useStyles();
-  const palette = getCoverPalette(phase);
   if (!step.pose) {
+    const backgroundColor = getCoverPalette(phase).hillFar;
     return (
-      <View style={[styles.thumbnail, styles.number, { backgroundColor: palette.hillFar }]}>
+      <View style={[styles.thumbnail, styles.number, { backgroundColor }]}>
         <Text variant="heading" color="onPrimary" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
           {stepNumber}
         </Text>
@@ -23,14 +22,13 @@ function StepThumbnail({ practice, phase, step, stepNumber }) {
     );
   }
   return (
-    <PoseStage palette={palette} style={styles.thumbnail}>
-      <Pose
-        name={step.pose}
-        isMirrored={step.isMirrored}
-        skinTone={getSkinTone(practice)}
-        style={styles.pose}
-      />
-    </PoseStage>
+    <PoseThumbnail
+      pose={step.pose}
+      isMirrored={step.isMirrored}
+      skinTone={getSkinTone(practice)}
+      phase={phase}
+      style={styles.thumbnail}
+    />
   );
 }
 
@@ -116,7 +114,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   currentRow: { backgroundColor: colors.cardInset },
   thumbnail: { ...corners.control, width: sizes.floatingButton, height: sizes.floatingButton },
   number: { alignItems: 'center', justifyContent: 'center' },
-  pose: { flex: 1 },
   body: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

@@ -5,8 +5,9 @@ import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { IconCircle } from '../../components/IconCircle.js';
 import { Text } from '../../components/Text.js';
+import { formatPracticeDetails } from '../../domain/practiceLabels.js';
 import { FavouriteButton } from './FavouriteButton.js';
-import { formatItemLabel, formatPracticeDetails } from './formatLibraryItem.js';
+import { formatItemLabel } from './formatItemLabel.js';
 
 const COVER_ASPECT_RATIO = 2.14;
 

@@ -5,9 +5,10 @@ import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
+import { formatPracticeDetails } from '../../domain/practiceLabels.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
 import { FavouriteButton } from './FavouriteButton.js';
-import { formatItemLabel, formatPracticeDetails } from './formatLibraryItem.js';
+import { formatItemLabel } from './formatItemLabel.js';
 
 export function PracticeRow({ item, phase, onOpen, onFavouriteChange }) {
   const styles = useStyles();

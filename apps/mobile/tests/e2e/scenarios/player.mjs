@@ -22,6 +22,13 @@ async function startPractice(app, type, title, skippedStepCount = 0) {
   for (let count = 0; count < skippedStepCount; count += 1) await app.press('Next step');
 }
 
+async function unlockPracticeWithoutSteps(app) {
+  await openPractice(app, 'Meditation', 'A fresh page');
+  await app.page.route('**/v1/practices', route => route.abort());
+  await app.press('Continue with yearly');
+  await app.waitForText("You're offline");
+}
+
 function createYogaScenario(name, continueScenario, beforeLoad) {
   return {
     name,
@@ -87,13 +94,15 @@ export const scenarios = [
     account: { cycleDay: 15 },
     run: app => startPractice(app, 'Meditation', 'Kind wishes', 1),
   },
+  { name: 'player-unlocked-offline', run: unlockPracticeWithoutSteps },
   {
-    name: 'player-unlocked-offline',
+    name: 'player-locked',
     async run(app) {
-      await openPractice(app, 'Meditation', 'A fresh page');
-      await app.page.route('**/v1/practices', route => route.abort());
-      await app.press('Continue with yearly');
-      await app.waitForText("You're offline");
+      await unlockPracticeWithoutSteps(app);
+      const { email } = app.account.user;
+      await app.server.request('POST', '/dev/plans', { email, plan: 'refunded' });
+      // The failed refresh is retried in the background, and brings the refund.
+      await app.waitForText('This practice is part of Ritu Plus');
     },
   },
   createRecordingScenario('player-audio-loading', () => {}, 'Loading audio'),

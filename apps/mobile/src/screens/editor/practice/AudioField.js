@@ -3,8 +3,8 @@ import { FieldError } from '../../../components/FieldError.js';
 import { Note } from '../../../components/Note.js';
 import { isValidAudioUrl } from '../../../domain/editor/practiceForm.js';
 import { formatPlaybackTime } from '../../../domain/practiceTimeline.js';
-import { useAudioPreview } from '../../../hooks/useAudioPreview.js';
 import { FormTextField } from '../form/FormTextField.js';
+import { useAudioPreview } from './useAudioPreview.js';
 
 function describeSound(url, durationSec) {
   if (!url)

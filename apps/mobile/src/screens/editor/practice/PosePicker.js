@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { borderWidths, corners, MAX_CELL_FONT_SCALE, spacing } from '../../../../styles/index.js';
 import { POSE_NAMES } from '../../../components/art/poseImages.js';
+import { PoseThumbnail } from '../../../components/art/PoseThumbnail.js';
 import { Button } from '../../../components/Button.js';
 import { SearchField } from '../../../components/SearchField.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { formatPoseName } from '../../../domain/practiceLabels.js';
 import { createThemedStyles } from '../../../hooks/useTheme.js';
-import { PoseThumbnail } from './PoseThumbnail.js';
 
 const COLUMN_COUNT = 3;
 

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, sizes, spacing } from '../../../../styles/index.js';
 import { PracticeCover } from '../../../components/art/PracticeCover.js';
+import { StepStage } from '../../../components/art/StepStage.js';
 import { Card } from '../../../components/Card.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Text } from '../../../components/Text.js';
+import { formatPracticeDetails } from '../../../domain/practiceLabels.js';
 import { getBreathSegment } from '../../../domain/practiceTimeline.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
-import { PlayerStage } from '../../player/PlayerStage.js';
-import { formatPracticeDetails } from '../../practices/formatLibraryItem.js';
 
 /** Pages through the cover (page 0) and then each step as the player draws it. */
 export function PracticePreview({ practice }) {
@@ -16,6 +16,7 @@ export function PracticePreview({ practice }) {
   const stepCount = practice.steps.length;
   const page = Math.min(selectedPage, stepCount);
   const step = practice.steps[page - 1];
+  const breath = step?.breathPattern ? getBreathSegment(step.breathPattern, 0) : null;
   const caption = step ? `Step ${page} of ${stepCount}` : formatPracticeDetails(practice);
   const text = step ? step.text : practice.summary;
   useAnnouncement(step && caption);
@@ -24,7 +25,7 @@ export function PracticePreview({ practice }) {
     <Card style={styles.card}>
       <View style={styles.stage}>
         {step ? (
-          <StepStage practice={practice} step={step} />
+          <StepStage practice={practice} phase={practice.phases[0]} step={step} breath={breath} />
         ) : (
           <PracticeCover practice={practice} style={styles.cover} />
         )}
@@ -55,17 +56,6 @@ export function PracticePreview({ practice }) {
       </View>
       {text !== '' && <Text align="center">{text}</Text>}
     </Card>
-  );
-}
-
-function StepStage({ practice, step }) {
-  const breath = step.breathPattern ? getBreathSegment(step.breathPattern, 0) : null;
-  return (
-    <PlayerStage
-      practice={practice}
-      phase={practice.phases[0]}
-      playback={{ step, breath, isAdvancing: false }}
-    />
   );
 }
 

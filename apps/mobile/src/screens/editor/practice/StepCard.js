@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { corners, sizes, spacing } from '../../../../styles/index.js';
+import { PoseThumbnail } from '../../../components/art/PoseThumbnail.js';
 import { Card } from '../../../components/Card.js';
 import { Divider } from '../../../components/Divider.js';
 import { FieldError } from '../../../components/FieldError.js';
@@ -10,7 +11,6 @@ import { Touchable } from '../../../components/Touchable.js';
 import { formatBreathPattern } from '../../../domain/practiceLabels.js';
 import { formatPlaybackTime } from '../../../domain/practiceTimeline.js';
 import { createThemedStyles } from '../../../hooks/useTheme.js';
-import { PoseThumbnail } from './PoseThumbnail.js';
 
 /** A step's summary line, which opens to show `children`. */
 export function StepCard({

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 import { corners, phasePalettes } from '../../../styles/index.js';
-import { getCoverPalette, getSkinTone } from '../../components/art/artworkVariants.js';
-import { Pose } from '../../components/art/Pose.js';
-import { PoseStage } from '../../components/art/PoseStage.js';
 import { formatPoseName } from '../../domain/practiceLabels.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { getCoverPalette, getSkinTone } from './artworkVariants.js';
+import { Pose } from './Pose.js';
+import { PoseStage } from './PoseStage.js';
 
 /** A cover's pale sky would glare at this size in a dark room, so it deepens to dusk. */
 function getDuskPalette(phase) {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { createAudioTrack } from '../services/playback/audioTrack.js';
-import { useAdapters } from './useAdapters.js';
+import { createAudioTrack } from '../../../services/playback/audioTrack.js';
+import { useAdapters } from '../../../hooks/useAdapters.js';
 
 /**
  * Test-plays the recording at `url`. Playback stops when `url` changes and on unmount.

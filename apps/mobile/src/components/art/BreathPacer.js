@@ -9,8 +9,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { corners, MAX_CELL_FONT_SCALE, motion, phasePalettes } from '../../../styles/index.js';
-import { Text } from '../../components/Text.js';
 import { useTheme } from '../../hooks/useTheme.js';
+import { Text } from '../Text.js';
 
 const SEGMENT_LABELS = {
   inhale: 'Breathe in',

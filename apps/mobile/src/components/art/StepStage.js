@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { corners, sizes } from '../../../styles/index.js';
-import { Scene } from '../../components/art/Scene.js';
 import { BreathPacer } from './BreathPacer.js';
+import { Scene } from './Scene.js';
 import { YogaStage } from './YogaStage.js';
 
-/** The picture of the current step. It takes the height that the text and controls leave. */
-export function PlayerStage({ practice, phase, playback: { step, breath, isAdvancing } }) {
+/** The picture of `step`: a pacer, a scene or a pose. It takes the height that its siblings leave. */
+export function StepStage({ practice, phase, step, breath, isAdvancing = false }) {
   if (practice.type === 'breathing' || breath) {
     return (
       <View style={[styles.stage, styles.pacerStage]}>
