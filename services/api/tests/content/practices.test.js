@@ -143,7 +143,7 @@ test('uses at least 20 different cover poses', () => {
   assert.ok(new Set(practices.map(practice => practice.coverPose).filter(Boolean)).size >= 20);
 });
 
-test('keeps the cycle out of titles, which the lock screen shows', () => {
+test('keeps the cycle out of titles', () => {
   const cyclePattern = new RegExp([...PHASES, 'period', 'cycle', 'phase', 'fertil'].join('|'), 'i');
   assertEvery(practices, ({ title }) => !cyclePattern.test(title));
 });
