@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { spacing } from '../../styles/index.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Button } from './Button.js';
@@ -21,7 +20,7 @@ export function Banner({
   useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
-    <Animated.View entering={FadeIn} style={style}>
+    <View style={style}>
       <Card isInset={isInset} style={styles.card}>
         <Icon name={icon} color="link" />
         <View style={styles.body}>
@@ -53,7 +52,7 @@ export function Banner({
           />
         )}
       </Card>
-    </Animated.View>
+    </View>
   );
 }
 

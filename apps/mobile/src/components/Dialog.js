@@ -1,6 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { corners, motion, sizes, spacing } from '../../styles/index.js';
+import { corners, sizes, spacing } from '../../styles/index.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { createThemedStyles } from '../hooks/useTheme.js';
 import { Button } from './Button.js';
@@ -26,13 +25,7 @@ export function Dialog({
 
   return (
     <Overlay onClose={onCancel} style={styles.overlay}>
-      <Animated.View
-        role="alertdialog"
-        aria-label={title}
-        entering={FadeIn.duration(motion.fastDurationMs)}
-        exiting={FadeOut.duration(motion.fastDurationMs)}
-        style={styles.dialog}
-      >
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading" align="center">
             {title}
@@ -53,7 +46,7 @@ export function Dialog({
           />
           <Button label={cancelLabel} variant="text" onPress={onCancel} />
         </View>
-      </Animated.View>
+      </View>
     </Overlay>
   );
 }

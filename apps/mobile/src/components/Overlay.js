@@ -6,8 +6,17 @@ import { motion } from '../../styles/index.js';
 import { ThemeProvider, useTheme } from '../hooks/useTheme.js';
 import { Portal } from './OverlayHost.js';
 
-/** The scrim under a sheet or dialog. A tap on it, or Android's back button, calls `onClose`. */
-export function Overlay({ onClose, style, children }) {
+const FADE_IN = FadeIn.duration(motion.fastDurationMs);
+const FADE_OUT = FadeOut.duration(motion.fastDurationMs);
+
+/**
+ * The scrim under a sheet or dialog. A tap on it, or Android's back button, calls `onClose`.
+ *
+ * `entering` and `exiting` animate a layer that fills the window. Reanimated leaves a view at the
+ * frame that it had when its animation began, and the children's frames change when the keyboard
+ * closes or their content loads, so they must not have an entering animation of their own.
+ */
+export function Overlay({ entering = FADE_IN, exiting = FADE_OUT, onClose, style, children }) {
   const { colors, scheme } = useTheme();
   const closeOverlay = useEffectEvent(onClose);
 
@@ -25,19 +34,26 @@ export function Overlay({ onClose, style, children }) {
       <ThemeProvider scheme={scheme}>
         <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
           <Animated.View
-            entering={FadeIn.duration(motion.fastDurationMs)}
-            exiting={FadeOut.duration(motion.fastDurationMs)}
+            entering={FADE_IN}
+            exiting={FADE_OUT}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           >
             <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.scrim} />
           </Animated.View>
-          <KeyboardAvoidingView
-            behavior="padding"
+          <Animated.View
+            entering={entering}
+            exiting={exiting}
             pointerEvents="box-none"
-            style={[styles.content, style]}
+            style={StyleSheet.absoluteFill}
           >
-            {children}
-          </KeyboardAvoidingView>
+            <KeyboardAvoidingView
+              behavior="padding"
+              pointerEvents="box-none"
+              style={[styles.content, style]}
+            >
+              {children}
+            </KeyboardAvoidingView>
+          </Animated.View>
         </View>
       </ThemeProvider>
     </Portal>

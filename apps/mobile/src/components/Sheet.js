@@ -17,6 +17,8 @@ import { Text } from './Text.js';
 
 const CLOSE_DRAG_DISTANCE = 80;
 const CLOSE_DRAG_VELOCITY = 800;
+const SLIDE_IN = SlideInDown.duration(motion.slowDurationMs);
+const SLIDE_OUT = SlideOutDown.duration(motion.fastDurationMs);
 
 /**
  * A bottom sheet. `label` names a sheet without a `title` for screen readers.
@@ -27,6 +29,8 @@ export function Sheet({ isVisible, ...panelProps }) {
   if (!isVisible) return null;
   return (
     <Overlay
+      entering={SLIDE_IN}
+      exiting={SLIDE_OUT}
       onClose={panelProps.onClose}
       style={{ justifyContent: 'flex-end', paddingTop: insets.top + sizes.touchTarget }}
     >
@@ -56,45 +60,43 @@ function SheetPanel({ title, label = title, isScrollable = true, onClose, childr
 
   return (
     <Animated.View
-      entering={SlideInDown.duration(motion.slowDurationMs)}
-      exiting={SlideOutDown.duration(motion.fastDurationMs)}
-      style={[styles.frame, !isScrollable && styles.fill]}
+      role="dialog"
+      aria-label={label}
+      style={[styles.panel, !isScrollable && styles.fill, dragStyle]}
     >
-      <Animated.View role="dialog" aria-label={label} style={[styles.panel, dragStyle]}>
-        <GestureDetector gesture={dragGesture}>
-          <View style={styles.dragArea} collapsable={false}>
-            <View style={styles.handle} />
-            {title && (
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            )}
-          </View>
-        </GestureDetector>
-        {isScrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={contentStyle}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[contentStyle, styles.fill]}>{children}</View>
-        )}
-      </Animated.View>
+      <GestureDetector gesture={dragGesture}>
+        <View style={styles.dragArea} collapsable={false}>
+          <View style={styles.handle} />
+          {title && (
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+          )}
+        </View>
+      </GestureDetector>
+      {isScrollable ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[contentStyle, styles.fill]}>{children}</View>
+      )}
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { width: '100%', maxWidth: contentColumn.maxWidth, flexShrink: 1 },
   fill: { flex: 1 },
   panel: {
     ...corners.hero,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
-    flexGrow: 1,
+    width: '100%',
+    maxWidth: contentColumn.maxWidth,
     flexShrink: 1,
     backgroundColor: colors.card,
   },

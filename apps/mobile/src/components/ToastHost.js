@@ -37,7 +37,12 @@ export function ToastHost({ children }) {
       {children}
       {toast && (
         <View style={[styles.layer, { top: insets.top + spacing.x5l }]}>
-          <Animated.View entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
+          <Animated.View
+            key={toast.message}
+            entering={FadeInUp}
+            exiting={FadeOut}
+            style={styles.toast}
+          >
             <Text variant="label" weight="medium" color="onSelected" style={styles.message}>
               {toast.message}
             </Text>
