@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { corners, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../styles/index.js';
+import { getDayOfMonth } from '../domain/dates.js';
 import { toZonedTime } from '../domain/zonedTime.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { useTheme } from '../hooks/useTheme.js';
@@ -19,7 +20,7 @@ export function EventDateTile({ event }) {
         {formatShortWeekday(date)}
       </Text>
       <Text variant="title" {...textProps}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { sceneBanner, spacing } from '../../styles/index.js';
+import { getYear } from '../domain/dates.js';
 import { EVENT_FORMAT_LABELS } from '../domain/eventFormats.js';
 import { getEventSchedule } from '../domain/eventSchedule.js';
 import { formatCount } from '../domain/labels.js';
@@ -27,7 +28,7 @@ export function EventSummary({ event, children }) {
   const today = useSelector(selectToday);
   const { start, end, phoneStart } = getEventSchedule(event, useSelector(selectTimeZone));
   const isUpcoming = event.status !== 'cancelled' && Date.parse(event.startsAt) > nowMs;
-  const isThisYear = start.date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(start.date) === getYear(today);
   const timeRange = `${formatTime(start.time)} – ${formatTime(end.time)}`;
 
   function describePhoneStart({ date, time }) {

@@ -1,7 +1,6 @@
 import { CYCLE_LENGTH_RANGE } from './constants.js';
 
-export const MAX_COUNTED_CYCLES = 6;
-
+const MAX_COUNTED_CYCLES = 6;
 const MIN_CYCLES_FOR_DEVIATION = 3;
 const MARGIN_DAYS = { min: 2, max: 5, default: 4 };
 

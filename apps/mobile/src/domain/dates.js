@@ -41,6 +41,10 @@ export function isValidDate(value) {
   return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === value;
 }
 
+export function getYear(date) {
+  return Number(date.slice(0, 4));
+}
+
 /** Returns the 'YYYY-MM' month of `date`. */
 export function getMonth(date) {
   return date.slice(0, 7);
@@ -48,6 +52,11 @@ export function getMonth(date) {
 
 export function getDayOfMonth(date) {
   return Number(date.slice(8));
+}
+
+/** Returns the column of `date`, 0 to 6, in a week that starts on `firstWeekday` (0 is Sunday). */
+export function getWeekdayIndex(date, firstWeekday) {
+  return (new Date(date).getUTCDay() - firstWeekday + 7) % 7;
 }
 
 /** Returns every date of the 'YYYY-MM' `month`. */

@@ -1,4 +1,4 @@
-import { addDays } from './dates.js';
+import { addDays, getMonth, getWeekdayIndex, getYear } from './dates.js';
 import { getEventEndMs } from './eventState.js';
 import { toZonedTime } from './zonedTime.js';
 
@@ -22,13 +22,13 @@ export function getEventSchedule(event, phoneTimeZone) {
  * this week, and of each later month, has a heading.
  */
 export function listUpcomingRows(events, { today, firstWeekday, formatters }) {
-  const weekEndDate = addDays(today, (firstWeekday + 6 - new Date(today).getUTCDay()) % 7);
+  const weekEndDate = addDays(today, 6 - getWeekdayIndex(today, firstWeekday));
 
   function getHeading(event) {
     const { date } = toZonedTime(event.startsAt, event.timeZone);
     if (date <= weekEndDate) return 'This week';
-    if (date.slice(0, 7) === today.slice(0, 7)) return `Later in ${formatters.formatMonth(date)}`;
-    if (date.slice(0, 4) === today.slice(0, 4)) return formatters.formatMonth(date);
+    if (getMonth(date) === getMonth(today)) return `Later in ${formatters.formatMonth(date)}`;
+    if (getYear(date) === getYear(today)) return formatters.formatMonth(date);
     return formatters.formatMonthYear(date);
   }
 

@@ -1,10 +1,15 @@
 const formattersByLocale = new Map();
 
+// Hermes on iOS takes the calendar from the locale's tag, and ignores the `calendar` option.
+function addGregorianExtension(locale) {
+  return locale.includes('-u-') ? locale : `${locale}-u-ca-gregory`;
+}
+
 /** Returns a function that formats a Date in UTC. Building an Intl formatter is slow on Hermes. */
 function createLazyFormat(locale, options) {
   let dateTimeFormat;
   return instant => {
-    dateTimeFormat ??= new Intl.DateTimeFormat(locale, {
+    dateTimeFormat ??= new Intl.DateTimeFormat(addGregorianExtension(locale), {
       ...options,
       calendar: 'gregory',
       timeZone: 'UTC',

@@ -4,9 +4,9 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 // Constructing a formatter costs far more than using one.
 const formatters = new Map();
 
-function getFormatter(timeZone) {
-  if (!formatters.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
@@ -15,25 +15,34 @@ function getFormatter(timeZone) {
       minute: '2-digit',
       hour12: false,
     });
-    formatters.set(timeZone, formatter);
+  } catch {
+    return null;
   }
+}
+
+/** Returns null for a zone that the engine does not know. */
+function getFormatter(timeZone) {
+  if (!formatters.has(timeZone)) formatters.set(timeZone, createFormatter(timeZone));
   return formatters.get(timeZone);
 }
 
-/** The zone's wall clock at an instant, as the UTC timestamp that has the same digits. */
+/**
+ * The zone's wall clock at an instant, as the UTC timestamp that has the same digits.
+ *
+ * Hermes uses the system's zone table, which lacks the newest zones on an older phone and offset
+ * names such as 'GMT+05:30' on Android. The phone's own offset applies to those.
+ */
 function getWallClockMs(instantMs, timeZone) {
-  const text = getFormatter(timeZone).format(instantMs);
+  const formatter = getFormatter(timeZone);
+  if (!formatter) return instantMs - new Date(instantMs).getTimezoneOffset() * MINUTE_MS;
+  const text = formatter.format(instantMs);
   const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
   // Some engines write the first hour of the day as 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute);
 }
 
 export function isValidTimeZone(timeZone) {
-  try {
-    return /^[a-z]/i.test(timeZone ?? '') && Boolean(getFormatter(timeZone));
-  } catch {
-    return false;
-  }
+  return /^[a-z]/i.test(timeZone ?? '') && getFormatter(timeZone) !== null;
 }
 
 /**

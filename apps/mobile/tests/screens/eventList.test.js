@@ -32,6 +32,15 @@ test('a card has the date, city, format and seats left', async () => {
   }
 });
 
+test('lists an event whose zone the phone does not know', async () => {
+  await publishEvent(server);
+  await server.query("UPDATE events SET time_zone = 'Europe/Atlantis'");
+
+  await launchOnEvents();
+
+  expect(await screen.findByText('Moon circle')).toBeOnTheScreen();
+});
+
 test("labels the venue's time when the phone is in another zone", async () => {
   await publishEvent(server, {
     startsAt: '2100-03-13T18:00:00Z',

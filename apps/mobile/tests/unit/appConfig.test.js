@@ -6,6 +6,7 @@ const projectRoot = path.resolve(__dirname, '../..');
 let infoPlist;
 let manifest;
 let gradleProperties;
+let androidStrings;
 
 beforeAll(() => {
   const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
@@ -16,7 +17,10 @@ beforeAll(() => {
   infoPlist = ios.infoPlist;
   manifest = android.manifest.manifest;
   gradleProperties = android.gradleProperties;
+  androidStrings = android.strings.resources.string;
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 // expo-dev-client adds the local network key and strips it from release builds.
 function listUsageKeys() {
@@ -93,10 +97,31 @@ test('excludes the Documents directory from iOS backups at launch', async () => 
   expect(modResults.contents).toMatch(/isExcludedFromBackup = true[^]*return super/);
 });
 
+test.each([
+  ['', false],
+  ['token', true],
+])('with SENTRY_AUTH_TOKEN %j, uploading source maps is %s', (token, expected) => {
+  jest.replaceProperty(process, 'env', { ...process.env, SENTRY_AUTH_TOKEN: token });
+  jest.resetModules();
+
+  const { plugins } = require('../../app.config.js')({ config: { plugins: [] } });
+
+  expect(plugins.flat().includes('@sentry/react-native/expo')).toBe(expected);
+});
+
 test('raises the AsyncStorage size limit on Android', () => {
   expect(gradleProperties).toContainEqual({
     type: 'property',
     key: 'AsyncStorage_db_size_in_MB',
     value: '256',
   });
+});
+
+test('keeps the English layout left to right on a right-to-left phone', () => {
+  expect(androidStrings).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    })
+  );
 });

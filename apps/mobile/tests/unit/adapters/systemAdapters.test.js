@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getRandomValues } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { Appearance, AppState } from 'react-native';
 import { createAppearance } from '../../../src/adapters/appearance.js';
@@ -20,7 +20,7 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly',
   setItemAsync: jest.fn(),
@@ -85,6 +85,29 @@ test.each([
   getCalendars.mockReturnValue([{ firstWeekday }]);
 
   expect(createLocalization().getFirstWeekday()).toBe(expectedWeekday);
+});
+
+test('localization reads the native locale once while the app stays open', () => {
+  getLocales.mockClear().mockReturnValue([{ languageTag: 'en-GB' }]);
+  const localization = createLocalization();
+
+  localization.getLocale();
+  localization.getLocale();
+
+  expect(getLocales).toHaveBeenCalledTimes(1);
+});
+
+test('localization reads the locale again after the app state changes', () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  getLocales.mockReturnValue([{ languageTag: 'en-GB' }]);
+  const localization = createLocalization();
+  localization.getLocale();
+  getLocales.mockReturnValue([{ languageTag: 'de-DE' }]);
+
+  const [, notify] = addEventListener.mock.lastCall;
+  notify('active');
+
+  expect(localization.getLocale()).toBe('de-DE');
 });
 
 test('appearance removes the override for the system scheme', () => {

@@ -3,6 +3,7 @@ import {
   addDays,
   fromDayNumber,
   getDayDifference,
+  getWeekdayIndex,
   isValidDate,
   listDates,
   listMonthDates,
@@ -59,4 +60,12 @@ test.each([
   ['2026-12', 31],
 ])('lists the dates of %s', (month, expectedCount) => {
   expect(listMonthDates(month)).toEqual(listDates(`${month}-01`, `${month}-${expectedCount}`));
+});
+
+test.each([
+  [0, 0],
+  [1, 6],
+  [6, 1],
+])('with first weekday %i, a Sunday has the weekday index %i', (firstWeekday, expectedIndex) => {
+  expect(getWeekdayIndex('2026-03-01', firstWeekday)).toBe(expectedIndex);
 });

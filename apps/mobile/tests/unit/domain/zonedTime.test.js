@@ -47,3 +47,15 @@ test.each([
 ])('isValidTimeZone(%s) is %s', (timeZone, expected) => {
   expect(isValidTimeZone(timeZone)).toBe(expected);
 });
+
+test.each(['Europe/Atlantis', 'GMT+05:30'])(
+  "uses the phone's offset for %s, which the engine does not know",
+  timeZone => {
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(-330);
+
+    expect(toZonedTime('2026-03-13T20:00:00Z', timeZone)).toEqual({
+      date: '2026-03-14',
+      time: '01:30',
+    });
+  }
+);
