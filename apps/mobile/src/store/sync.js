@@ -25,7 +25,7 @@ export function syncNow() {
 
 /** Applies `edits` (`{ type, payload }`) on the phone at once and starts a sync. */
 export function queueEdits(edits) {
-  return (dispatch, getState, { adapters: { clock, random } }) => {
+  return (dispatch, getState, { adapters: { clock, random }, flushStore }) => {
     const { queue, records } = getState();
     const serverNowMs = clock.now() + queue.clockOffsetMs;
 
@@ -36,6 +36,8 @@ export function queueEdits(edits) {
       return { operationId: random.createUuid(), modifiedAt, ...edit };
     });
     dispatch(operationsQueued(operations));
+    // redux-persist writes on a timer, and Android runs none while the app is in the background.
+    flushStore();
     dispatch(syncNow());
   };
 }

@@ -55,6 +55,8 @@ export async function openUserStore(dependencies) {
   const syncTask = createBackgroundTask('sync', drainQueue);
   const refreshTask = createBackgroundTask('refresh', fetchRemoteData);
 
+  const flushStore = () => persistor.flush();
+
   const store = configureStore({
     reducer: await createPersistedReducers({
       reducers,
@@ -64,7 +66,7 @@ export async function openUserStore(dependencies) {
     }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...dependencies, syncTask, refreshTask } },
+        thunk: { extraArgument: { ...dependencies, flushStore, syncTask, refreshTask } },
         // Both checks walk years of records on every action in development builds.
         immutableCheck: false,
         serializableCheck: false,
@@ -82,8 +84,8 @@ export async function openUserStore(dependencies) {
     refreshTask.stop();
     store.dispatch(api.util.resetApiState());
     persistor.pause();
-    await persistor.flush();
+    await flushStore();
   }
 
-  return { store, closeStore, flushStore: persistor.flush };
+  return { store, closeStore, flushStore };
 }

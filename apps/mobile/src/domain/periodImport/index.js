@@ -1,6 +1,6 @@
 import { isClueBackup, isClueMeasurements, readClueBackup, readClueMeasurements } from './clue.js';
 import { isDripTable, readDripTable } from './drip.js';
-import { createFileError } from './fileErrors.js';
+import { createFileError, validatePeriodDayCount } from './fileErrors.js';
 import { isFloExport, readFloExport } from './flo.js';
 import { isJsonText, parseJson } from './json.js';
 import { readSpreadsheetTable } from './spreadsheet.js';
@@ -46,6 +46,7 @@ export function parsePeriodFile(text, { today }) {
   }
 
   const dates = [...flowByDate.keys()].filter(date => date <= today).sort();
+  validatePeriodDayCount(dates.length);
   return {
     source,
     periodDays: dates.map(date => ({ date, flow: flowByDate.get(date) })),

@@ -132,3 +132,15 @@ test('counts a failed write so that the member can be told', async () => {
   expect(phone.select(selectFailedWriteCount)).toBeGreaterThan(0);
   printError.mockRestore();
 });
+
+test('writes an edit without a timer, which Android does not run in the background', async () => {
+  const phone = await openStore(createOfflineDevice(), account);
+  const setItem = jest.spyOn(phone.adapters.storage, 'setItem');
+
+  phone.dispatch(setPeriodDays([{ date: '2026-03-11', isLogged: true }]));
+
+  expect(setItem).toHaveBeenCalledWith(
+    getSliceKey('queue'),
+    expect.stringContaining('"2026-03-11')
+  );
+});

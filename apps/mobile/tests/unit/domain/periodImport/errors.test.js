@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { addDays, listDates } from '../../../../src/domain/dates.js';
 import { validateFileMetadata } from '../../../../src/domain/periodImport/fileErrors.js';
 import { parsePeriodFile } from '../../../../src/domain/periodImport/index.js';
 import { PeriodImportError } from '../../../../src/domain/periodImport/PeriodImportError.js';
@@ -64,4 +65,16 @@ test.each([
 
 test('accepts a file of exactly 50 MB', () => {
   expect(() => validateFileMetadata({ name: 'export.json', size: MAX_FILE_SIZE })).not.toThrow();
+});
+
+function createCsvOfDays(dayCount) {
+  return ['date', ...listDates(addDays(today, 1 - dayCount), today)].join('\n');
+}
+
+test('accepts 5,000 period days', () => {
+  expect(parsePeriodFile(createCsvOfDays(5000), { today }).periodDays).toHaveLength(5000);
+});
+
+test('refuses 5,001 period days', () => {
+  expect(() => parsePeriodFile(createCsvOfDays(5001), { today })).toThrow(/more than 5000/);
 });
