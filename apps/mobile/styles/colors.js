@@ -109,7 +109,7 @@ export const phasePalettes = {
 /** The figure in assets/poses is drawn in the first tone. */
 export const skinTones = [
   { base: '#C98B66', shade: '#B27552' },
-  { base: '#F0C3A2', shade: '#DCA984' },
+  { base: '#E8B48F', shade: '#D49D76' },
   { base: '#8D5A3C', shade: '#774830' },
   { base: '#DFA880', shade: '#C99068' },
   { base: '#6B432E', shade: '#583524' },

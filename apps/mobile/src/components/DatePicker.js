@@ -68,9 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   day: {
     ...corners.round,
-    width: '100%',
-    maxWidth: spacing.x3l,
-    aspectRatio: 1,
+    width: spacing.x3l,
+    height: spacing.x3l,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -97,8 +97,9 @@ export function MonthGrid({
         <View collapsable={false} style={gridStyle}>
           <LayoutAnimationConfig skipEntering>
             <Animated.View key={month} entering={FadeIn.duration(motion.fastDurationMs)}>
+              {/* `initialDate` would render each month twice and announce it again. */}
               <Calendar
-                initialDate={`${month}-01`}
+                current={`${month}-01`}
                 firstDay={firstWeekday}
                 markedDates={markings}
                 dayComponent={renderDay}

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CalendarDay } from '../../src/screens/calendar/CalendarDay.js';
 import { createJournalRepository } from '../../src/services/journal/journalRepository.js';
@@ -179,4 +180,13 @@ describe('the day sheet', () => {
 
     expect(await screen.findByRole('radio', { name: 'Bright' })).toBeOnTheScreen();
   });
+});
+
+test('announces a new month once', async () => {
+  await launchCalendar(server, '2026-03-11');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await press('Next month');
+
+  expect(announce.mock.calls).toEqual([['April 2026']]);
 });

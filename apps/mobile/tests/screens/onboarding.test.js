@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Text } from '../../src/components/Text.js';
 import { createSessionStorage } from '../../src/services/sessionStorage.js';
 import { seedCycleData } from '../support/apiServer.cjs';
 import { press, signInWithCode } from '../support/interactions.js';
@@ -98,4 +99,43 @@ test('is skipped on a second phone', async () => {
   await signInWithCode(server, account.user.email);
 
   expect(await screen.findByText('Day 11 · Follicular')).toBeOnTheScreen();
+});
+
+test('draws the chosen date in a circle of a fixed size', async () => {
+  await launchOnboarding();
+
+  const circle = screen.getByRole('radio', { name: / 9 March/ }).findByType(Text).parent;
+
+  // Yoga derives an aspect ratio's height before it applies maxWidth, which makes an oval.
+  expect(circle).toHaveStyle({ width: 40, height: 40 });
+});
+
+test('revokes the session on going back to Welcome', async () => {
+  const { account } = await launchOnboarding();
+
+  await press('Back');
+
+  await screen.findByText('Send me a code');
+  expect(await server.query('SELECT 1 FROM sessions WHERE user_id = ?', [account.user.id])).toEqual(
+    []
+  );
+});
+
+test('leaves Import for Today when another phone completes it', async () => {
+  const phone = await launchOnboarding();
+  await press('Import from another app');
+  await seedCycleData(phone.account, { periodDates: ['2026-03-01'] });
+
+  await phone.setAppState('active');
+
+  expect(await screen.findByText('Day 11 · Follicular')).toBeOnTheScreen();
+});
+
+test('returns to Welcome when the account is deleted elsewhere', async () => {
+  const phone = await launchOnboarding();
+  await phone.account.request('DELETE', '/v1/me');
+
+  await phone.setAppState('active');
+
+  expect(await screen.findByText(/have been deleted/)).toBeOnTheScreen();
 });

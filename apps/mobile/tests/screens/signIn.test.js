@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enterText, press, signInWithCode } from '../support/interactions.js';
 import { createPhone, launchApp } from '../support/launchApp.js';
 import { setUpApiServer } from '../support/setUpApiServer.js';
@@ -103,6 +103,16 @@ test('returns to code entry without a second mail within the cooldown', async ()
 
   expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
   expect(await findMails()).toHaveLength(1);
+});
+
+test('requests one code when the keyboard submits during a request', async () => {
+  phone.network.intercept(() => new Promise(() => {}));
+  await enterText('E-mail', email);
+  await press('Send me a code');
+
+  await act(async () => fireEvent(screen.getByLabelText('E-mail'), 'submitEditing'));
+
+  expect(phone.network.requests).toHaveLength(1);
 });
 
 test('stays signed in after a restart', async () => {

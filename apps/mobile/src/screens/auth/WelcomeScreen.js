@@ -28,6 +28,7 @@ export function WelcomeScreen({ navigation }) {
   const lastRequestRef = useRef(null);
 
   async function sendCode() {
+    if (isSending) return;
     const email = emailText.trim().toLowerCase();
     if (!email.includes('@')) {
       setErrorMessage(INVALID_EMAIL_MESSAGE);

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { Text } from '../../components/Text.js';
 import { getMonth } from '../../domain/dates.js';
+import { ESTIMATE_NOTICE } from '../../domain/labels.js';
 import { selectForecast, selectHasCycleData } from '../../store/memberSelectors.js';
 import { describeAverage } from './calendarWording.js';
 import { DaySheet } from './DaySheet.js';
@@ -69,7 +70,7 @@ export function CalendarScreen({ navigation }) {
         />
       </ListGroup>
       <Text variant="caption" color="textMuted" align="center">
-        These dates are estimates, and not a way to prevent pregnancy.
+        {ESTIMATE_NOTICE}
       </Text>
       {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </Screen>

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { DEFAULT_CYCLE_SETTINGS } from '../../domain/constants.js';
 import { useSession } from '../../hooks/useSession.js';
 import { completeOnboarding } from '../../store/memberEdits.js';
+import { releaseSession } from '../../store/signOut.js';
 import { StartDateStep } from './StartDateStep.js';
 import { UsualLengthsStep } from './UsualLengthsStep.js';
 
@@ -11,6 +12,7 @@ export function OnboardingScreen() {
   const dispatch = useDispatch();
   const { endSession } = useSession();
   const [isOnLastStep, setIsOnLastStep] = useState(false);
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const [answers, setAnswers] = useState({ ...DEFAULT_CYCLE_SETTINGS, startDate: null });
   const changeAnswers = changes => setAnswers({ ...answers, ...changes });
 
@@ -22,6 +24,13 @@ export function OnboardingScreen() {
     });
     return () => subscription.remove();
   }, [isOnLastStep]);
+
+  async function signOut() {
+    if (isSigningOut) return;
+    setIsSigningOut(true);
+    await dispatch(releaseSession());
+    await endSession('signedOut');
+  }
 
   if (isOnLastStep) {
     return (
@@ -38,7 +47,7 @@ export function OnboardingScreen() {
       startDate={answers.startDate}
       onChange={startDate => changeAnswers({ startDate })}
       onContinue={() => setIsOnLastStep(true)}
-      onBack={() => endSession('signedOut')}
+      onBack={signOut}
     />
   );
 }
