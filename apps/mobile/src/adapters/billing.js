@@ -11,6 +11,7 @@ import {
   restorePurchases,
 } from 'expo-iap';
 import { Platform } from 'react-native';
+import { withSystemScreen } from './systemScreen.js';
 
 const PRODUCT_IDS = { monthly: 'ritu_plus_monthly', yearly: 'ritu_plus_yearly' };
 const MICROS_PER_UNIT = 1_000_000;
@@ -157,7 +158,7 @@ export function createBilling() {
       const [product] = await fetchSubscriptions([PRODUCT_IDS[plan]]);
       if (!product) throw new Error(`The store has no product for plan ${plan}`);
       try {
-        return toRequestResult(await waitForTransaction(product, userId));
+        return toRequestResult(await withSystemScreen(() => waitForTransaction(product, userId)));
       } catch (error) {
         const status = STATUS_BY_ERROR_CODE[error.code];
         if (!status) throw error;

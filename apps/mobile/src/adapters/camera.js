@@ -1,5 +1,6 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
+import { withSystemScreen } from './systemScreen.js';
 
 /** The live picture. Its ref has `takePicture()`, which resolves to a file in the cache. */
 function CameraPreview({ ref, facing, onReady, onError, style }) {
@@ -30,7 +31,7 @@ export function createCamera() {
 
     /** @returns {Promise<boolean>} Whether the camera may be used. */
     async requestPermission() {
-      const { granted } = await Camera.requestCameraPermissionsAsync();
+      const { granted } = await withSystemScreen(() => Camera.requestCameraPermissionsAsync());
       return granted;
     },
   };

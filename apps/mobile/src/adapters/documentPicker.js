@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { withSystemScreen } from './systemScreen.js';
 
 export function createDocumentPicker() {
   return {
@@ -10,7 +11,9 @@ export function createDocumentPicker() {
      *   `uri` is a copy in the cache directory, which the caller deletes.
      */
     async pickFile() {
-      const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      const result = await withSystemScreen(() =>
+        getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })
+      );
       if (result.canceled) {
         return null;
       }

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { withSystemScreen } from './systemScreen.js';
 
 const REMINDER_CHANNEL_ID = 'reminders';
 
@@ -43,9 +44,10 @@ export function createNotifications() {
 
     async requestPermission() {
       await createReminderChannel();
-      return toPermission(
-        await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })
+      const response = await withSystemScreen(() =>
+        Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })
       );
+      return toPermission(response);
     },
 
     /** Replaces any scheduled reminder that has the same `id`. */

@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { withSystemScreen } from './systemScreen.js';
 
 const PERMISSION_ERROR_CODE = /^ERR_(USER_REJECTED_PERMISSIONS|MISSING_\w+_PERMISSION)$/;
 
@@ -12,12 +13,14 @@ export function createPhotoLibrary() {
      */
     async pickPhotos({ limit }) {
       try {
-        const { assets } = await launchImageLibraryAsync({
-          mediaTypes: ['images'],
-          allowsMultipleSelection: limit > 1,
-          selectionLimit: limit,
-          orderedSelection: true,
-        });
+        const { assets } = await withSystemScreen(() =>
+          launchImageLibraryAsync({
+            mediaTypes: ['images'],
+            allowsMultipleSelection: limit > 1,
+            selectionLimit: limit,
+            orderedSelection: true,
+          })
+        );
         return { isDenied: false, uris: (assets ?? []).map(asset => asset.uri) };
       } catch (error) {
         if (PERMISSION_ERROR_CODE.test(error.code)) return { isDenied: true, uris: [] };

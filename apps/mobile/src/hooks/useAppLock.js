@@ -3,9 +3,12 @@ import { useSelector } from 'react-redux';
 import { selectPreferences } from '../store/preferencesSlice.js';
 import { useAdapters } from './useAdapters.js';
 
-/** Locks at launch and on leaving the app, and prompts once on each return. */
+// A member can leave Ritu from a picker or the share sheet without the state becoming 'background'.
+export const MAX_INACTIVE_MS = 60_000;
+
+/** Locks at launch, in the background and after MAX_INACTIVE_MS, and prompts once on each return. */
 export function useAppLock() {
-  const { appState, appSwitcherCover, crashReporter, localAuthentication } = useAdapters();
+  const { appState, appSwitcherCover, clock, crashReporter, localAuthentication } = useAdapters();
   const isEnabled = useSelector(state => selectPreferences(state).isAppLockOn);
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isInactive, setIsInactive] = useState(false);
@@ -30,6 +33,12 @@ export function useAppLock() {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
+    let inactiveSinceMs = null;
+
+    function lockApp() {
+      isPromptDueRef.current = true;
+      setIsLocked(true);
+    }
 
     function promptIfDue() {
       if (!isPromptDueRef.current) return;
@@ -37,17 +46,26 @@ export function useAppLock() {
       unlock();
     }
 
+    function handleReturn() {
+      if (inactiveSinceMs !== null && clock.now() - inactiveSinceMs > MAX_INACTIVE_MS) lockApp();
+      inactiveSinceMs = null;
+      promptIfDue();
+    }
+
+    function handleLeave(state) {
+      // The unlock prompt itself takes the app out of the foreground.
+      if (isPromptingRef.current) return;
+      inactiveSinceMs ??= clock.now();
+      if (state === 'background') lockApp();
+    }
+
     if (appState.getState() === 'active') promptIfDue();
     return appState.subscribe(state => {
       setIsInactive(state !== 'active');
-      if (state === 'active') promptIfDue();
-      // Android's passcode prompt itself sends the app to the background.
-      if (state === 'background' && !isPromptingRef.current) {
-        isPromptDueRef.current = true;
-        setIsLocked(true);
-      }
+      if (state === 'active') handleReturn();
+      else handleLeave(state);
     });
-  }, [appState, isEnabled, unlock]);
+  }, [appState, clock, isEnabled, unlock]);
 
   useEffect(() => {
     if (!isEnabled) return undefined;

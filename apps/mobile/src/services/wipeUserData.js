@@ -3,7 +3,7 @@ import { cancelReminders } from './reminderScheduler.js';
 
 /** Removes one user's journal, key, cache, files and reminders from the phone. Idempotent. */
 export async function wipeUserData({ adapters, userId }) {
-  const { storage, fileSystem, notifications } = adapters;
+  const { storage, fileSystem, notifications, sharing } = adapters;
 
   await createJournalRepository({ adapters, userId }).deleteAll();
   const storageKeys = await storage.getAllKeys();
@@ -11,5 +11,6 @@ export async function wipeUserData({ adapters, userId }) {
   if (userKeys.length > 0) await storage.multiRemove(userKeys);
   await fileSystem.remove(fileSystem.getDocumentUri(userId));
   await fileSystem.remove(fileSystem.getCacheUri(userId));
+  await sharing.deleteTemporaryFiles();
   await cancelReminders(notifications);
 }

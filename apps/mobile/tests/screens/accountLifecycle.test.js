@@ -199,6 +199,16 @@ describe('deletion', () => {
     expect(listStoredNames(phone, phone.account.user.id)).toEqual([]);
   });
 
+  test('deletes a file that was just shared', async () => {
+    const { adapters } = await launchProfile(server);
+    const deleteTemporaryFiles = jest.spyOn(adapters.sharing, 'deleteTemporaryFiles');
+
+    await requestDeletion();
+
+    await findWelcome();
+    expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+  });
+
   test('erases this phone after a deletion elsewhere', async () => {
     const phone = await launchSignedIn(server, WITH_JOURNAL);
     await phone.account.request('DELETE', '/v1/me');

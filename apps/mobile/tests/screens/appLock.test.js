@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MAX_INACTIVE_MS } from '../../src/hooks/useAppLock.js';
 import { launchProfile } from '../support/account.js';
 import { press } from '../support/interactions.js';
 import { setUpApiServer } from '../support/setUpApiServer.js';
@@ -74,14 +75,31 @@ test('returns to the same screen after unlocking', async () => {
   expect(queryLockSwitch()).toBeChecked();
 });
 
-test('covers the app in the app switcher, without locking it', async () => {
+test('covers the app in the app switcher', async () => {
   const phone = await launchWithLock();
 
   await phone.setAppState('inactive');
+
   expect(queryLockSwitch()).toBeNull();
+});
+
+test('does not lock after a short inactive period', async () => {
+  const phone = await launchWithLock();
+  await phone.setAppState('inactive');
 
   await phone.setAppState('active');
+
   expect(queryLockSwitch()).toBeOnTheScreen();
+});
+
+test('locks after an inactive period over MAX_INACTIVE_MS', async () => {
+  const phone = await launchWithLock();
+  await phone.setAppState('inactive');
+
+  phone.setTime(new Date(phone.adapters.clock.now() + 2 * MAX_INACTIVE_MS).toISOString());
+  await phone.setAppState('active');
+
+  expect(screen.getByText('Ritu is locked')).toBeOnTheScreen();
 });
 
 test('applies the native cover only while the lock is on', async () => {
