@@ -1,6 +1,7 @@
 /** Records each document in `documents`. Assign an error to `nextError` to fail one print. */
 export function createFakePrinter() {
   const printer = {
+    appliesPageMargin: false,
     documents: [],
     nextError: null,
     cleanupCount: 0,

@@ -12,6 +12,8 @@ export const PRACTICE_TYPE_LABELS = {
   meditation: 'Meditation',
 };
 
+export const ESTIMATE_NOTICE = 'These dates are estimates, and not a way to prevent pregnancy.';
+
 /** Converts a label map to the `options` of ChipGroup and SegmentedControl. */
 export function createOptions(labels) {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));

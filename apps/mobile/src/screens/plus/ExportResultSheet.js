@@ -1,5 +1,5 @@
 import { formatCount } from '../../domain/labels.js';
-import { MAX_PHOTO_COUNT } from '../../services/pdf/exportPdf.js';
+import { MAX_PDF_PHOTO_COUNT } from '../../services/pdf/exportPdf.js';
 import { NoticeSheet } from './NoticeSheet.js';
 
 function describeOmissions({ omittedEntryCount, omittedPhotoCount }) {
@@ -21,7 +21,13 @@ function describeResult(result) {
     case 'tooManyPhotos':
       return {
         title: 'Too many photos for one PDF',
-        message: `These dates have ${result.photoCount} photos, and one PDF holds ${MAX_PHOTO_COUNT}. You can choose fewer dates, or leave photos out.`,
+        message: `These dates have ${result.photoCount} photos, and one PDF holds ${MAX_PDF_PHOTO_COUNT}. You can choose fewer dates, or leave photos out.`,
+      };
+    case 'tooLarge':
+      return {
+        title: 'Too much for one PDF',
+        message:
+          'These dates hold more than one file can. You can choose fewer dates, or leave photos out.',
       };
     case 'failed':
       return {

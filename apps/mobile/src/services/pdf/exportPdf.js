@@ -4,7 +4,15 @@ import { EMBEDDED_FONT_FAMILIES, PAGE } from './renderStyles.js';
 
 // The document holds every photo as base64: about 400 KB at full size and 33 KB as a thumbnail.
 export const MAX_FULL_SIZE_PHOTO_COUNT = 24;
-export const MAX_PHOTO_COUNT = 500;
+export const MAX_PDF_PHOTO_COUNT = 400;
+
+// Android's WebView receives the document as a base64 data URL, and drops one that is over 20 MiB.
+export const MAX_DOCUMENT_BYTES = 15_000_000;
+
+/** The photo variants to try, best first. */
+function listPhotoVariants(photoCount) {
+  return photoCount > MAX_FULL_SIZE_PHOTO_COUNT ? ['thumbnail'] : ['full', 'thumbnail'];
+}
 
 async function readFontUris(printer) {
   const fontUris = {};
@@ -26,8 +34,25 @@ async function readPhotoUris(journalRepository, photos, { variant, signal, onPro
   return photoUris;
 }
 
+async function printAndShare(
+  { printer, sharing, fileSystem },
+  html,
+  { range, signal, onProgress }
+) {
+  const uri = await printer.printToFile({ html, page: PAGE });
+  try {
+    if (signal.aborted) return 'cancelled';
+    onProgress({ stage: 'sharing' });
+    const fileName = `ritu-${range.startDate}-to-${range.endDate}.pdf`;
+    await sharing.shareFile({ uri, fileName, mimeType: 'application/pdf' });
+    return 'shared';
+  } finally {
+    await fileSystem.remove(uri);
+  }
+}
+
 /**
- * Decrypts a date range, prints it and opens the share sheet, which deletes the file as it closes.
+ * Decrypts a date range, prints it and opens the share sheet.
  *
  * @param {object} request
  * @param {{ startDate: string, endDate: string }} request.range Inclusive, at most 12 months.
@@ -37,7 +62,7 @@ async function readPhotoUris(journalRepository, photos, { variant, signal, onPro
  * @param {AbortSignal} request.signal Once aborted, nothing is shared.
  * @param {(progress: { stage: 'entries' | 'photos' | 'printing' | 'sharing',
  *   completedCount?: number, totalCount?: number }) => void} request.onProgress
- * @returns {Promise<{ status: 'cancelled' }
+ * @returns {Promise<{ status: 'cancelled' | 'tooLarge' }
  *   | { status: 'tooManyPhotos', photoCount: number }
  *   | { status: 'shared', omittedEntryCount: number, omittedPhotoCount: number }>}
  */
@@ -54,35 +79,32 @@ export async function exportPdf({ adapters, journalRepository }, request) {
   const photos = includesPhotos
     ? entries.flatMap(entry => entry.photoIds.map(photoId => ({ entryId: entry.id, photoId })))
     : [];
-  if (photos.length > MAX_PHOTO_COUNT) {
+  if (photos.length > MAX_PDF_PHOTO_COUNT) {
     return { status: 'tooManyPhotos', photoCount: photos.length };
   }
 
-  const variant = photos.length > MAX_FULL_SIZE_PHOTO_COUNT ? 'thumbnail' : 'full';
-  const photoUris = await readPhotoUris(journalRepository, photos, { variant, signal, onProgress });
-  if (signal.aborted) return { status: 'cancelled' };
-
-  onProgress({ stage: 'printing' });
   const omittedEntryCount = storedEntries.length - entries.length;
-  const html = renderDocument({
+  const content = {
     range,
     forecast,
     formatters,
     firstWeekday,
     entries,
     omittedEntryCount,
-    photoUris,
-    photoVariant: variant,
     fontUris: await readFontUris(adapters.printer),
-  });
-  const uri = await adapters.printer.printToFile({ html, page: PAGE });
-  try {
+    declaresPageMargin: !adapters.printer.appliesPageMargin,
+  };
+
+  for (const variant of listPhotoVariants(photos.length)) {
+    const photoUris = await readPhotoUris(journalRepository, photos, { ...request, variant });
     if (signal.aborted) return { status: 'cancelled' };
-    onProgress({ stage: 'sharing' });
-    const fileName = `ritu-${range.startDate}-to-${range.endDate}.pdf`;
-    await adapters.sharing.shareFile({ uri, fileName, mimeType: 'application/pdf' });
-  } finally {
-    await adapters.fileSystem.remove(uri);
+
+    onProgress({ stage: 'printing' });
+    const html = renderDocument({ ...content, photoUris, photoVariant: variant });
+    if (new TextEncoder().encode(html).length <= MAX_DOCUMENT_BYTES) {
+      const status = await printAndShare(adapters, html, request);
+      return { status, omittedEntryCount, omittedPhotoCount: photos.length - photoUris.size };
+    }
   }
-  return { status: 'shared', omittedEntryCount, omittedPhotoCount: photos.length - photoUris.size };
+  return { status: 'tooLarge' };
 }

@@ -1,5 +1,13 @@
 import { getDayStatus } from '../../domain/cycleForecast.js';
-import { addDays, listDates } from '../../domain/dates.js';
+import {
+  addDays,
+  getDayOfMonth,
+  getMonth,
+  getWeekdayIndex,
+  listDates,
+  listMonthDates,
+} from '../../domain/dates.js';
+import { ESTIMATE_NOTICE } from '../../domain/labels.js';
 import { splitIntoChunks } from './chunks.js';
 import { markup } from './markup.js';
 
@@ -14,7 +22,7 @@ const LEGEND = [
 ];
 
 function listMonths({ startDate, endDate }) {
-  return [...new Set(listDates(startDate, endDate).map(date => date.slice(0, 7)))];
+  return [...new Set(listDates(startDate, endDate).map(getMonth))];
 }
 
 function renderDay(date, { range, forecast, entryDates }) {
@@ -23,17 +31,14 @@ function renderDay(date, { range, forecast, entryDates }) {
     ? [getDayStatus(forecast, date).dayState, entryDates.has(date) && 'note']
     : ['outside'];
   const className = ['day', ...classNames].filter(Boolean).join(' ');
-  return markup`<span class="${className}">${Number(date.slice(8))}</span>`;
+  return markup`<span class="${className}">${getDayOfMonth(date)}</span>`;
 }
 
 function renderMonth(month, content) {
   const { formatters, firstWeekday } = content;
   const firstDate = `${month}-01`;
-  const blankCount =
-    (new Date(firstDate).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const gridDates = listDates(addDays(firstDate, -blankCount), addDays(firstDate, 30)).filter(
-    date => date.slice(0, 7) <= month
-  );
+  const blankCount = getWeekdayIndex(firstDate, firstWeekday);
+  const gridDates = listDates(addDays(firstDate, -blankCount), listMonthDates(month).at(-1));
   const weeks = splitIntoChunks(gridDates, DAYS_PER_WEEK);
   const headings = weeks[0].map(date => markup`<th>${formatters.formatNarrowWeekday(date)}</th>`);
   const rows = weeks.map(
@@ -63,7 +68,7 @@ export function renderCalendar({ range, forecast, formatters, firstWeekday, entr
   return markup`<section class="new-page">
     <h2>Your calendar</h2>
     <p class="legend">${legendItems}</p>
-    <p class="caption">These dates are estimates, and not a way to prevent pregnancy.</p>
+    <p class="caption">${ESTIMATE_NOTICE}</p>
     ${rows}
   </section>`;
 }

@@ -39,6 +39,7 @@ function renderCover({ range, formatters, cycles, entries, photoUris }) {
  * @param {Map<string, string>} content.photoUris Data URIs by photo id; other photos are left out.
  * @param {'full' | 'thumbnail'} content.photoVariant
  * @param {Record<string, string>} content.fontUris Data URIs by font family.
+ * @param {boolean} content.declaresPageMargin False when the printer applies the margin.
  */
 export function renderDocument(content) {
   const cycles = listCyclesInRange(content.forecast, content.range);
@@ -48,7 +49,7 @@ export function renderDocument(content) {
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
   <title>Ritu</title>
-  ${renderStyles(content.fontUris)}
+  ${renderStyles(content)}
 </head>
 <body>
   ${renderCover({ ...content, cycles })}

@@ -1,5 +1,6 @@
 import { PHASES } from '../../domain/constants.js';
 import { getDayStatus } from '../../domain/cycleForecast.js';
+import { getMonth } from '../../domain/dates.js';
 import { formatCount, formatDayStatus } from '../../domain/labels.js';
 import { getMoodLabel, MOODS } from '../../domain/moods.js';
 import { markup } from './markup.js';
@@ -27,7 +28,8 @@ function renderMoodCounts(entries) {
 }
 
 function renderMonthBanner(date, formatters) {
-  const phase = PHASES[Number(date.slice(5, 7)) % PHASES.length];
+  const monthNumber = new Date(date).getUTCMonth() + 1;
+  const phase = PHASES[monthNumber % PHASES.length];
   return markup`<div class="banner">
     ${renderBannerScene(phase)}<h3>${formatters.formatMonthYear(date)}</h3>
   </div>`;
@@ -68,7 +70,8 @@ function renderEntry(entry, startsMonth, content) {
 export function renderEntries(content) {
   const { entries, omittedEntryCount } = content;
   const articles = entries.map((entry, index) => {
-    const startsMonth = entry.entryDate.slice(0, 7) !== entries[index - 1]?.entryDate.slice(0, 7);
+    const startsMonth =
+      index === 0 || getMonth(entry.entryDate) !== getMonth(entries[index - 1].entryDate);
     return renderEntry(entry, startsMonth, content);
   });
   const omissionNote = `${formatCount(omittedEntryCount, 'note')} could not be read on this phone.`;

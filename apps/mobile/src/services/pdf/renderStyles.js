@@ -12,7 +12,6 @@ const colors = colorSchemes.light;
 const baseRules = markup`
   @page {
     size: ${PAGE.width}pt ${PAGE.height}pt;
-    margin: ${PAGE.margin}pt;
     @bottom-center { content: counter(page); font: 10px ${regular}, sans-serif; color: ${colors.textMuted}; }
   }
   @page :first { @bottom-center { content: none; } }
@@ -35,6 +34,8 @@ const baseRules = markup`
   .caption { font-size: 12px; line-height: 16px; color: ${colors.textMuted}; }
   .empty { padding: 18px 20px; border-radius: 14px; background: ${colors.cardInset}; font: 16px/22px ${serif}, serif; }
 `;
+
+const pageMarginRule = markup`@page { margin: ${PAGE.margin}pt; }`;
 
 const coverRules = markup`
   .cover { position: relative; border-radius: 28px; overflow: hidden; break-inside: avoid; }
@@ -118,9 +119,10 @@ const entryRules = markup`
   .photos.full img { height: 210px; max-width: 100%; }
 `;
 
-export function renderStyles(fontUris) {
+export function renderStyles({ fontUris, declaresPageMargin }) {
   const fontRules = EMBEDDED_FONT_FAMILIES.map(
     family => markup`@font-face { font-family: ${family}; src: url(${fontUris[family]}); }`
   );
-  return markup`<style>${fontRules}${baseRules}${coverRules}${calendarRules}${summaryRules}${entryRules}</style>`;
+  const layoutRules = [baseRules, coverRules, calendarRules, summaryRules, entryRules];
+  return markup`<style>${fontRules}${declaresPageMargin && pageMarginRule}${layoutRules}</style>`;
 }

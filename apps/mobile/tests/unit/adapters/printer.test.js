@@ -1,10 +1,13 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import { createPrinter } from '../../../src/adapters/printer.js';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({ Asset: { loadAsync: jest.fn() } }));
+
+afterEach(() => jest.restoreAllMocks());
 
 test("prints at the page's size and margins, ignoring the system's text size", async () => {
   printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf' });
@@ -22,6 +25,15 @@ test("prints at the page's size and margins, ignoring the system's text size", a
     margins: { top: 42, right: 42, bottom: 42, left: 42 },
     textZoom: 100,
   });
+});
+
+test.each([
+  ['ios', true],
+  ['android', false],
+])('on %s, appliesPageMargin is %s', (platform, expected) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(createPrinter().appliesPageMargin).toBe(expected);
 });
 
 test('reads a bundled font as a data URI', async () => {

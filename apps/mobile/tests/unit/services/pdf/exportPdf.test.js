@@ -5,8 +5,9 @@ import { buildCycleForecast } from '../../../../src/domain/cycleForecast.js';
 import { getFormatters } from '../../../../src/domain/formatters.js';
 import {
   exportPdf,
+  MAX_DOCUMENT_BYTES,
   MAX_FULL_SIZE_PHOTO_COUNT,
-  MAX_PHOTO_COUNT,
+  MAX_PDF_PHOTO_COUNT,
 } from '../../../../src/services/pdf/exportPdf.js';
 import { createTestJournal, damageEntry, importTestPhoto } from '../../../support/journal.js';
 
@@ -110,7 +111,7 @@ test.each([
 });
 
 test('refuses more photos than the limit before decrypting any', async () => {
-  const photoCount = MAX_PHOTO_COUNT + 1;
+  const photoCount = MAX_PDF_PHOTO_COUNT + 1;
   const repository = {
     readRange: async () => Array(photoCount).fill({ status: 'readable', photoIds: ['photo'] }),
     readPhotoUri: jest.fn(),
@@ -118,6 +119,40 @@ test('refuses more photos than the limit before decrypting any', async () => {
 
   expect(await exportMarch({}, repository)).toEqual({ status: 'tooManyPhotos', photoCount });
   expect(repository.readPhotoUri).not.toHaveBeenCalled();
+});
+
+describe('a document over MAX_DOCUMENT_BYTES', () => {
+  const OVERSIZED_URI = 'A'.repeat(MAX_DOCUMENT_BYTES);
+
+  test('is printed with thumbnails when those fit', async () => {
+    await saveEntriesWithPhotos(1);
+    jest
+      .spyOn(journal.repository, 'readPhotoUri')
+      .mockImplementation(async ({ variant }) => (variant === 'full' ? OVERSIZED_URI : 'small'));
+
+    await exportMarch();
+
+    expect(getHtml().match(/<img[^>]{0,20}/g)).toEqual(['<img alt="" src="small"']);
+  });
+
+  test('is refused when thumbnails do not fit', async () => {
+    await saveEntriesWithPhotos(1);
+    jest.spyOn(journal.repository, 'readPhotoUri').mockResolvedValue(OVERSIZED_URI);
+
+    expect(await exportMarch()).toEqual({ status: 'tooLarge' });
+    expect(adapters.printer.documents).toHaveLength(0);
+  });
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with appliesPageMargin %s, declares %i @page margin', async (appliesPageMargin, expected) => {
+  adapters.printer.appliesPageMargin = appliesPageMargin;
+
+  await exportMarch();
+
+  expect([...getHtml().matchAll(/@page {[^}]*margin:/g)]).toHaveLength(expected);
 });
 
 test('reports progress for each photo', async () => {
