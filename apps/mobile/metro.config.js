@@ -1,3 +1,5 @@
-const createMetroConfig = require('./createMetroConfig');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const addSvgTransformer = require('./addSvgTransformer');
 
-module.exports = createMetroConfig(__dirname);
+// Expo's default configuration, plus the debug id that links a crash report to its source map.
+module.exports = addSvgTransformer(getSentryExpoConfig(__dirname));

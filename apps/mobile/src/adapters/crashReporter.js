@@ -19,6 +19,10 @@ function toSafeException({ type, mechanism, stacktrace }) {
   };
 }
 
+function toSafeDebugMeta({ images = [] } = {}) {
+  return { images: images.filter(image => BUNDLE_FILENAMES.includes(image.code_file)) };
+}
+
 /** Copies an allow-list of fields. The message is left out because it can hold journal text. */
 function rebuildEvent(event) {
   if (!event.exception?.values) return null;
@@ -28,6 +32,8 @@ function rebuildEvent(event) {
     platform: 'javascript',
     level: event.level,
     release: event.release,
+    // The bundle's debug id, by which Sentry finds the source map.
+    debug_meta: toSafeDebugMeta(event.debug_meta),
     exception: { values: event.exception.values.map(toSafeException) },
   };
 }

@@ -4,6 +4,11 @@ import { createCrashReporter } from '../../../src/adapters/crashReporter.js';
 const JOURNAL_TEXT = 'quarrelled with my sister';
 const SETTINGS = { dsn: 'http://key@127.0.0.1/1', appVersion: '1.2.3' };
 
+const DEBUG_ID = '5b2f3a52-1f0c-4c5e-9f55-0d6f4c1c7a11';
+
+// Sentry's Metro plugin adds this map to the bundle, keyed by a stack trace taken inside it.
+globalThis._sentryDebugIds = { [createBundleError('').stack]: DEBUG_ID };
+
 // Sentry keeps the first fetch that it sees, so all tests share one mock.
 globalThis.fetch = jest.fn();
 
@@ -42,12 +47,28 @@ test('sends the error type, code position and app version', async () => {
   ]);
 });
 
+test("sends the bundle's debug id, which selects the source map", async () => {
+  const event = parseEvent(await captureRequestBody(createBundleError('failure')));
+
+  const [{ filename }] = event.exception.values[0].stacktrace.frames;
+  expect(event.debug_meta.images).toEqual([
+    { type: 'sourcemap', code_file: filename, debug_id: DEBUG_ID },
+  ]);
+});
+
+test('tells Sentry not to record the IP address', async () => {
+  const event = parseEvent(await captureRequestBody(createBundleError('failure')));
+
+  expect(event.sdk.settings.infer_ip).toBe('never');
+});
+
 test('sends no field outside the allow-list', async () => {
   Sentry.setUser({ email: 'member@ritu.test' });
 
   const event = parseEvent(await captureRequestBody(createBundleError('failure')));
 
   expect(Object.keys(event).sort()).toEqual([
+    'debug_meta',
     'event_id',
     'exception',
     'level',
