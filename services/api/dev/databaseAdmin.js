@@ -13,7 +13,8 @@ function getDatabaseName(databaseUrl) {
 }
 
 async function executeStatement(databaseUrl, sql, bindings = []) {
-  const database = createDatabase({ url: databaseUrl });
+  // Dropping a database waits for a checkpoint, which can be slow on a busy machine.
+  const database = createDatabase({ url: databaseUrl, statementTimeoutMs: 0 });
   try {
     await database.raw(sql, bindings);
   } finally {
@@ -35,9 +36,14 @@ export async function createDatabaseIfMissing(databaseUrl) {
 }
 
 export async function dropDatabase(databaseUrl) {
+  const serverUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  const databaseName = getDatabaseName(databaseUrl);
+  // WITH (FORCE) fails for a role that is not a superuser while autovacuum visits the database.
   await executeStatement(
-    replaceDatabaseName(databaseUrl, 'postgres'),
-    'DROP DATABASE IF EXISTS ?? WITH (FORCE)',
-    [getDatabaseName(databaseUrl)]
+    serverUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ? AND usename = current_user`,
+    [databaseName]
   );
+  await executeStatement(serverUrl, 'DROP DATABASE IF EXISTS ??', [databaseName]);
 }
