@@ -144,6 +144,19 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: 'Export PDF' })).toBeOnTheScreen();
   });
 
+  test('shows the plan on return from the terms, when it completed meanwhile', async () => {
+    const phone = await launchPaywall(server);
+    const completePayment = holdPaymentSheet(phone);
+    await buyMonthlyPlan();
+    await press('Terms', 'link');
+    await completePayment();
+    await screen.findByText('Welcome to Ritu Plus');
+
+    await press('Back');
+
+    expect(await screen.findByText('You have Ritu Plus')).toBeOnTheScreen();
+  });
+
   test.each([
     ['cancelled', 'Cancelled. Nothing has changed.'],
     ['failed', 'That did not go through'],

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../dev/fakes/notifications.js';
 import { listDates } from '../../src/domain/dates.js';
-import { launchProfile, signOut } from '../support/account.js';
+import { findWelcome, launchProfile, signOut } from '../support/account.js';
 import { enterText, press } from '../support/interactions.js';
 import { setUpApiServer } from '../support/setUpApiServer.js';
 
@@ -93,6 +93,24 @@ describe('the period reminder', () => {
 
     await signOut();
 
+    await expectTriggers(phone, []);
+  });
+
+  test('is cancelled when the app returns to the foreground during sign-out', async () => {
+    const phone = await launchWithPeriodReminder();
+    let allowRevocation;
+    const revocationAllowed = new Promise(resolve => (allowRevocation = resolve));
+    phone.network.intercept(async (config, send) => {
+      if (config.url === '/v1/auth/sessions/current') await revocationAllowed;
+      return send(config);
+    });
+    await press('Sign out');
+    await press('Sign out');
+
+    await phone.setAppState('active');
+    allowRevocation();
+
+    await findWelcome();
     await expectTriggers(phone, []);
   });
 });

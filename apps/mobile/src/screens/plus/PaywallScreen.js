@@ -30,8 +30,6 @@ export function PaywallScreen({ navigation, route }) {
   const [chosenPlan, setChosenPlan] = useState('yearly');
 
   function openNextRoute() {
-    // The member may have left while the store was working.
-    if (!navigation.isFocused()) return;
     if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
     else navigation.goBack();
   }

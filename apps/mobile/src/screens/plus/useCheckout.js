@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAdapters } from '../../hooks/useAdapters.js';
@@ -15,10 +16,11 @@ const SUCCESS_OUTCOMES = ['purchased', 'restored'];
 
 /**
  * Runs one billing operation at a time. `operation` names the one in progress, and `outcome` is
- * how the last one ended.
+ * how the last one ended. `onSuccess` is called only while the screen is focused.
  */
 export function useCheckout({ onSuccess }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { haptics } = useAdapters();
   const isRunningRef = useRef(false);
@@ -31,7 +33,7 @@ export function useCheckout({ onSuccess }) {
     setOperation(name);
     const nextOutcome = await getOutcome();
     if (TOAST_MESSAGES[nextOutcome]) showToast({ message: TOAST_MESSAGES[nextOutcome] });
-    if (SUCCESS_OUTCOMES.includes(nextOutcome)) {
+    if (SUCCESS_OUTCOMES.includes(nextOutcome) && navigation.isFocused()) {
       // `operation` stays set, so the screen does not change while it slides away.
       haptics.trigger('success');
       onSuccess();

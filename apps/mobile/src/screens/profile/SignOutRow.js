@@ -28,6 +28,10 @@ export function SignOutRow() {
     dispatch(syncNow());
   }
 
+  function closeDialog() {
+    if (!isSigningOut) setIsDialogVisible(false);
+  }
+
   async function signOut() {
     setIsSigningOut(true);
     await dispatch(releaseSession());
@@ -44,7 +48,7 @@ export function SignOutRow() {
         confirmLabel={pendingCount > 0 ? 'Sign out anyway' : 'Sign out'}
         isLoading={isSigningOut}
         onConfirm={signOut}
-        onCancel={() => setIsDialogVisible(isSigningOut)}
+        onCancel={closeDialog}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { press } from '../../support/interactions.js';
 import { decodePhotoUri } from '../../support/journal.js';
@@ -57,18 +57,28 @@ describe('with five photos chosen', () => {
   });
 });
 
-test('shows progress and holds Save back while a photo is being encrypted', async () => {
-  const phone = await launchEditor(server);
-  let finishResizing;
-  jest
-    .spyOn(phone.adapters.imageProcessor, 'createJpeg')
-    .mockImplementationOnce(uri => new Promise(resolve => (finishResizing = () => resolve(uri))));
+describe('while a photo is being encrypted', () => {
+  beforeEach(async () => {
+    const phone = await launchEditor(server);
+    jest.spyOn(phone.adapters.imageProcessor, 'createJpeg').mockReturnValue(new Promise(() => {}));
+    await choosePhotos(phone, ['ridge']);
+  });
 
-  await choosePhotos(phone, ['ridge']);
+  test('shows progress', () => {
+    expect(screen.getByRole('progressbar', { name: 'Encrypting photo' })).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('progressbar', { name: 'Encrypting photo' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  await act(async () => finishResizing());
+  test('disables Save', () => {
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('disables keeping a draft, which would omit the photo', async () => {
+    await press('Good', 'radio');
+
+    await press('Close');
+
+    expect(screen.getByRole('button', { name: 'Keep as a draft' })).toBeDisabled();
+  });
 });
 
 test('says when a photo cannot be added, and adds the others', async () => {

@@ -32,6 +32,7 @@ export function EntryForm({ source }) {
     onPhotoAdded: photoId =>
       updateContent(({ photoIds }) => ({ photoIds: [...photoIds, photoId] })),
   });
+  const isAddingPhoto = photoImport.pendingCount > 0;
 
   // Writing adopts the prompt on display, unless the text is an earlier one being revised.
   function changeText(text) {
@@ -50,7 +51,7 @@ export function EntryForm({ source }) {
   const saveButton = (
     <Button
       label="Save"
-      isDisabled={editor.isWriting || photoImport.pendingCount > 0}
+      isDisabled={editor.isWriting || isAddingPhoto}
       onPress={editor.saveEntry}
     />
   );
@@ -91,6 +92,7 @@ export function EntryForm({ source }) {
       <UnsavedChangesSheet
         isVisible={editor.isConfirmingClose}
         isNewEntry={!savedEntry}
+        isAddingPhoto={isAddingPhoto}
         onKeepDraft={editor.keepDraft}
         onDiscard={editor.discardChanges}
         onCancel={editor.cancelClose}

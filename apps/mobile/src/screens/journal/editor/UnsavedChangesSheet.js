@@ -4,7 +4,14 @@ import { Button } from '../../../components/Button.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { Text } from '../../../components/Text.js';
 
-export function UnsavedChangesSheet({ isVisible, isNewEntry, onKeepDraft, onDiscard, onCancel }) {
+export function UnsavedChangesSheet({
+  isVisible,
+  isNewEntry,
+  isAddingPhoto,
+  onKeepDraft,
+  onDiscard,
+  onCancel,
+}) {
   return (
     <Sheet
       isVisible={isVisible}
@@ -13,7 +20,7 @@ export function UnsavedChangesSheet({ isVisible, isNewEntry, onKeepDraft, onDisc
     >
       <Text color="textMuted">It will wait in your Journal, encrypted.</Text>
       <View style={styles.actions}>
-        <Button label="Keep as a draft" onPress={onKeepDraft} />
+        <Button label="Keep as a draft" isDisabled={isAddingPhoto} onPress={onKeepDraft} />
         <Button variant="text" label="Keep writing" onPress={onCancel} />
         <Button
           variant="destructiveText"
