@@ -48,6 +48,11 @@ export async function setNextCheckTime(database, { store, reference }, nextCheck
   await database(TABLE).where({ store, reference }).update({ next_check_at: nextCheckAt });
 }
 
+/** A check that is already overdue keeps its position in the queue. */
+export async function markSubscriptionDue(database, key, now) {
+  await setNextCheckTime(database, key, database.raw('least(next_check_at, ?)', [now]));
+}
+
 /** The subscription that gives the user the most: paid, then lapsed, then refunded. */
 export function findBestSubscription(database, userId, now) {
   return database(TABLE)

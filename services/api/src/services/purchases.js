@@ -1,4 +1,8 @@
-import { claimDueSubscriptions, setNextCheckTime } from '../db/storeSubscriptions.js';
+import {
+  claimDueSubscriptions,
+  markSubscriptionDue,
+  setNextCheckTime,
+} from '../db/storeSubscriptions.js';
 import { ApiError } from '../errors.js';
 import { getAccess } from './access.js';
 import { getNextCheckTime, RETRY_DELAY_MS } from './subscriptionSchedule.js';
@@ -20,6 +24,21 @@ export async function verifyPurchase(context, userId, { store, purchaseToken }) 
   return getAccess(context, userId);
 }
 
+/**
+ * Makes the check of a stored subscription due. Anyone can post a notification, so the request to
+ * Apple is left to the refresh job, whose rate is bounded.
+ */
+export async function handleAppStoreNotification({ database, adapters }, signedPayload) {
+  const reference = adapters.appStore?.readNotificationReference(signedPayload);
+  if (reference) {
+    await markSubscriptionDue(
+      database,
+      { store: 'app_store', reference },
+      new Date(adapters.clock.now())
+    );
+  }
+}
+
 /** Resolves to false when the store is unavailable, a failure that is already logged. */
 async function tryStoreOperation(operation) {
   try {
@@ -30,19 +49,6 @@ async function tryStoreOperation(operation) {
       return false;
     }
     throw error;
-  }
-}
-
-/** A notification only triggers a check. If the store is unavailable, the check is made due. */
-export async function handleAppStoreNotification(context, signedPayload) {
-  const { database, adapters } = context;
-  const reference = adapters.appStore?.readNotificationReference(signedPayload);
-  if (!reference) {
-    return;
-  }
-  const key = { store: 'app_store', reference };
-  if (!(await tryStoreOperation(() => syncSubscription(context, key)))) {
-    await setNextCheckTime(database, key, new Date(adapters.clock.now()));
   }
 }
 

@@ -100,8 +100,8 @@ async function acknowledgeSubscription({ database, adapters, log }, subscription
 }
 
 /**
- * Asks the store for a subscription's state and applies it to its owner's entitlement. Receipts,
- * notifications and scheduled checks all end here.
+ * Asks the store for a subscription's state and applies it to its owner's entitlement. Receipts
+ * and scheduled checks both end here.
  *
  * @param {{ store: 'app_store' | 'google_play', reference: string }} key
  * @param {string} [claimantId] Becomes the owner only if no existing account has a claim.

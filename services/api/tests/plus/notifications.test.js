@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { RETRY_DELAY_MS } from '../../src/services/subscriptionSchedule.js';
 import { APP_STORE_STATUS } from '../support/appStoreMock.js';
 import { getEntitlement, setUpStoreTestApp, submitReceipt } from '../support/storeTestApp.js';
 import { createTestUser } from '../support/testApp.js';
@@ -11,9 +12,14 @@ function sendNotification({ signedPayload }) {
   return app.inject({ method: 'POST', url, payload: { signedPayload } });
 }
 
-async function createSubscriber() {
+async function applyNotification(notification) {
+  await sendNotification(notification);
+  await app.runJob('refreshDueSubscriptions');
+}
+
+async function createSubscriber(fields) {
   const user = await createTestUser(app);
-  const purchase = await buyFromAppStore(user);
+  const purchase = await buyFromAppStore(user, fields);
   await submitReceipt(user, purchase);
   return { user, purchase };
 }
@@ -22,7 +28,7 @@ test('a renewal extends the entitlement', async () => {
   const { user, purchase } = await createSubscriber();
   purchase.update({ expiresDate: getTimeInDays(60) });
 
-  await sendNotification(purchase);
+  await applyNotification(purchase);
 
   assert.equal(Date.parse((await getEntitlement(user)).expiresAt), getTimeInDays(60));
 });
@@ -35,7 +41,7 @@ test('a grace period keeps Plus open after the paid period', async () => {
     gracePeriodExpiresDate: getTimeInDays(15),
   });
 
-  await sendNotification(purchase);
+  await applyNotification(purchase);
 
   const { status, active } = await getEntitlement(user);
   assert.deepEqual({ status, active }, { status: 'grace', active: true });
@@ -45,15 +51,37 @@ test('a refund locks premium practices', async () => {
   const { user, purchase } = await createSubscriber();
   purchase.update({ status: APP_STORE_STATUS.revoked, revocationDate: getTimeInDays(0) });
 
-  await sendNotification(purchase);
+  await applyNotification(purchase);
 
   assert.equal((await getEntitlement(user)).capabilities.premiumPractices.isOpen, false);
 });
 
-test('a purchase whose receipt never arrived reaches the account that bought it', async () => {
+test('a notification for an unknown transaction causes no request to the store', async () => {
   const user = await createTestUser(app);
 
-  await sendNotification(await buyFromAppStore(user));
+  await applyNotification(await buyFromAppStore(user));
+
+  assert.deepEqual(appStore.requestedEnvironments, []);
+});
+
+test('repeated notifications cause one request to the store', async () => {
+  const { purchase } = await createSubscriber();
+  appStore.reset();
+
+  await Promise.all([1, 2, 3].map(() => sendNotification(purchase)));
+  await app.runJob('refreshDueSubscriptions');
+
+  assert.deepEqual(appStore.requestedEnvironments, ['production']);
+});
+
+test('a notification reopens a subscription whose scheduled checks have ended', async () => {
+  const { user, purchase } = await createSubscriber({
+    status: APP_STORE_STATUS.expired,
+    expiresDate: getTimeInDays(-90),
+  });
+  purchase.update({ status: APP_STORE_STATUS.active, expiresDate: getTimeInDays(30) });
+
+  await applyNotification(purchase);
 
   assert.equal((await getEntitlement(user)).status, 'active');
 });
@@ -65,7 +93,7 @@ test('a notification that the store does not confirm changes nothing', async () 
     data: { status: 5, signedTransactionInfo: purchase.receipt.purchaseToken },
   });
 
-  await sendNotification({ signedPayload });
+  await applyNotification({ signedPayload });
 
   assert.equal((await getEntitlement(user)).status, 'active');
 });
@@ -87,15 +115,15 @@ test('answers 200 without calling the store when the payload names no transactio
   assert.deepEqual(appStore.requestedEnvironments, []);
 });
 
-test('a notification during a store outage is applied by the next refresh', async () => {
+test('a notification during a store outage is applied by the retry', async () => {
   const { user, purchase } = await createSubscriber();
   purchase.update({ status: APP_STORE_STATUS.revoked });
   appStore.statusOverrides.production = 503;
 
-  const response = await sendNotification(purchase);
+  await applyNotification(purchase);
   appStore.reset();
+  app.adapters.clock.advance(RETRY_DELAY_MS);
   await app.runJob('refreshDueSubscriptions');
 
-  assert.equal(response.statusCode, 200);
   assert.equal((await getEntitlement(user)).status, 'refunded');
 });
