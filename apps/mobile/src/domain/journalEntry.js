@@ -59,7 +59,7 @@ export function countCharacters(text) {
   return text.length - surrogatePairs.length;
 }
 
-export function isContentEmpty({ mood, tags, text, photoIds }) {
+function isContentEmpty({ mood, tags, text, photoIds }) {
   return mood === null && tags.length === 0 && text.trim() === '' && photoIds.length === 0;
 }
 

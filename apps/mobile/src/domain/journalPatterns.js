@@ -3,9 +3,9 @@ import { getDayStatus } from './cycleForecast.js';
 import { listCycles } from './cycleHistory.js';
 import { getMoodLabel } from './moods.js';
 
-export const PATTERN_CYCLE_COUNT = 6;
 export const MIN_PHASE_ENTRY_COUNT = 5;
 
+const PATTERN_CYCLE_COUNT = 6;
 const MIN_OCCURRENCE_COUNT = 2;
 const MIN_GOOD_MOOD = 4;
 const MAX_TAG_COUNT = 3;

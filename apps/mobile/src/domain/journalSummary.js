@@ -1,11 +1,11 @@
-import { getDayDifference } from './dates.js';
+import { getDayDifference, getYear } from './dates.js';
 import { createExcerpt } from './journalSearch.js';
 import { formatCount } from './labels.js';
 import { getMoodLabel } from './moods.js';
 
 export const UNREADABLE_ENTRY_TEXT = 'This note cannot be read';
 
-const isSameYear = (date, today) => date.slice(0, 4) === today.slice(0, 4);
+const isSameYear = (date, today) => getYear(date) === getYear(today);
 
 /** Describes an entry or draft in one line: by its text, or without one by whatever it holds. */
 export function summariseEntry(entry) {

@@ -1,3 +1,4 @@
+import { getYear } from './dates.js';
 import { toZonedTime } from './zonedTime.js';
 
 export const PLAN_LABELS = { monthly: 'Monthly', yearly: 'Yearly' };
@@ -72,7 +73,7 @@ export function describeSubscriptionStatus(entitlement, { nowMs, timeZone, forma
   if (!entitlement || entitlement.status === 'none') return FREE_STATUS;
   const state = getSubscriptionState(entitlement, nowMs);
   const { date } = toZonedTime(Date.parse(entitlement.expiresAt), timeZone);
-  const isThisYear = date.slice(0, 4) === toZonedTime(nowMs, timeZone).date.slice(0, 4);
+  const isThisYear = getYear(date) === getYear(toZonedTime(nowMs, timeZone).date);
   const dateText = isThisYear ? formatters.formatDayMonth(date) : formatters.formatFullDate(date);
   return { state, isSubscribed: SUBSCRIBED_STATES.includes(state), ...WORDING[state](dateText) };
 }

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../../styles/index.js';
 import { ScreenList } from '../../components/ScreenList.js';
 import { Text } from '../../components/Text.js';
+import { getMonth } from '../../domain/dates.js';
 import { EncryptionLabel } from './EncryptionLabel.js';
 import { EntryCard } from './EntryCard.js';
 import { useEntryTitles } from './useEntryTitles.js';
-
-const getMonth = entry => entry?.entryDate.slice(0, 7);
 
 function MonthHeading({ date, isFirst }) {
   const { monthTitle } = useEntryTitles(date);
@@ -23,11 +22,11 @@ function MonthHeading({ date, isFirst }) {
 /** Entries, newest first, under month headings. Other props go to the list. */
 export function EntryList({ entries, query, ...listProps }) {
   function renderEntry({ item: entry, index }) {
+    const startsMonth =
+      index === 0 || getMonth(entry.entryDate) !== getMonth(entries[index - 1].entryDate);
     return (
       <View style={styles.item}>
-        {getMonth(entry) !== getMonth(entries[index - 1]) && (
-          <MonthHeading date={entry.entryDate} isFirst={index === 0} />
-        )}
+        {startsMonth && <MonthHeading date={entry.entryDate} isFirst={index === 0} />}
         <EntryCard entry={entry} query={query} />
       </View>
     );

@@ -1,14 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  contentColumn,
-  MAX_CELL_FONT_SCALE,
-  motion,
-  sizes,
-  spacing,
-} from '../../../../styles/index.js';
+import { contentColumn, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../../../styles/index.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Overlay } from '../../../components/Overlay.js';
 import { Text } from '../../../components/Text.js';
@@ -23,11 +16,9 @@ export function MediaOverlay({ title, trailing, footer, onClose, children }) {
 
   return (
     <Overlay onClose={onClose}>
-      <Animated.View
+      <View
         role="dialog"
         aria-label={title}
-        entering={FadeIn.duration(motion.fastDurationMs)}
-        exiting={FadeOut.duration(motion.fastDurationMs)}
         style={[
           StyleSheet.absoluteFill,
           styles.frame,
@@ -49,7 +40,7 @@ export function MediaOverlay({ title, trailing, footer, onClose, children }) {
         </View>
         <View style={styles.content}>{children}</View>
         <View style={styles.footer}>{footer}</View>
-      </Animated.View>
+      </View>
     </Overlay>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { corners, sizes, spacing } from '../../../../styles/index.js';
 import { Card } from '../../../components/Card.js';
 import { Icon } from '../../../components/Icon.js';
-import { IconButton } from '../../../components/IconButton.js';
+import { PromptCard } from '../../../components/PromptCard.js';
 import { Text } from '../../../components/Text.js';
 
 const LOCKED_LABEL = 'Reflective prompts with Ritu Plus';
@@ -14,25 +14,11 @@ export function PromptRow({ prompt, onShowNext }) {
 
   if (prompt.current) {
     return (
-      <Card isInset style={styles.row}>
-        <View style={styles.body}>
-          <Text variant="caption" color="textMuted">
-            {prompt.hasPhase ? 'A prompt for this phase' : 'A prompt for you'}
-          </Text>
-          <Text variant="quote">{prompt.current.promptText}</Text>
-        </View>
-        {prompt.next && (
-          <IconButton
-            icon="shuffle"
-            label="Another prompt"
-            variant="plain"
-            color="link"
-            iconSize="lg"
-            onPress={onShowNext}
-            style={styles.nextButton}
-          />
-        )}
-      </Card>
+      <PromptCard
+        text={prompt.current.promptText}
+        hasPhase={prompt.hasPhase}
+        onShowNext={prompt.next ? onShowNext : undefined}
+      />
     );
   }
 
@@ -73,5 +59,4 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   body: { flex: 1 },
-  nextButton: { margin: -spacing.sm, marginStart: -spacing.xs },
 });
