@@ -33,7 +33,7 @@ export function toApiError(error) {
   if (error.validation) {
     return createValidationError(error);
   }
-  if (error.statusCode >= 400 && error.statusCode < 500 && error.code?.startsWith('FST_')) {
+  if (error.statusCode >= 400 && error.statusCode < 500) {
     const code = CLIENT_ERROR_CODES[error.statusCode] ?? 'invalid_request';
     return new ApiError(error.statusCode, code, error.message);
   }

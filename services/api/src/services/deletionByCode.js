@@ -5,7 +5,7 @@ import { normalizeEmail } from './users.js';
 
 /** Resolves with whether the address had an account. Throws when `code` is not its valid code. */
 export async function deleteAccountByCode(context, { email, code, ip }) {
-  await consumeSignInCode(context, { email, code, ip });
+  await consumeSignInCode(context, { email, code, ip, purpose: 'deleteAccount' });
   const user = await findUserByEmail(context.database, normalizeEmail(email));
   if (user) {
     await deleteAccount(context, user.id);

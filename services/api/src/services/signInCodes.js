@@ -36,8 +36,8 @@ function hashEmail(config, email) {
   return computeKeyedHash(config, 'email', normalizeEmail(email));
 }
 
-function hashCode(config, email, code) {
-  return computeKeyedHash(config, 'code', normalizeEmail(email), code.replace(/\s/g, ''));
+function hashCode(config, { email, code, purpose }) {
+  return computeKeyedHash(config, 'code', purpose, normalizeEmail(email), code.replace(/\s/g, ''));
 }
 
 async function enforceLimit(transaction, subjectHash, { type, maxCount, windowMs }, now) {
@@ -60,8 +60,8 @@ function reserveSend(database, emailHash, now) {
 
 /**
  * Mails a new code. A failed send leaves the previous code valid and counts towards no limit.
- * @param {{ email: string, purpose?: 'signIn' | 'deleteAccount' }} request `purpose` selects the
- *   wording of the mail.
+ * @param {{ email: string, purpose?: 'signIn' | 'deleteAccount' }} request The code works only
+ *   for the `purpose` that its mail names.
  */
 export async function sendSignInCode(context, { email, purpose = 'signIn' }) {
   const { config, database, adapters, log } = context;
@@ -82,7 +82,7 @@ export async function sendSignInCode(context, { email, purpose = 'signIn' }) {
 
   await replaceCode(database, {
     emailHash,
-    codeHash: hashCode(config, email, code),
+    codeHash: hashCode(config, { email, code, purpose }),
     expiresAt: new Date(adapters.clock.now() + CODE_LIFETIME_MS),
   });
 }
@@ -109,7 +109,8 @@ async function recordAttempt(transaction, { emailHash, ipHash, codeHash, now }) 
 }
 
 /** Uses up the address's code, or throws. `context.database` must not be a transaction. */
-export async function consumeSignInCode({ config, database, adapters }, { email, code, ip }) {
+export async function consumeSignInCode(context, { email, code, ip, purpose = 'signIn' }) {
+  const { config, database, adapters } = context;
   const now = new Date(adapters.clock.now());
   const emailHash = hashEmail(config, email);
   // One IPv6 client owns a whole subnet, so the subnet is what is counted.
@@ -121,7 +122,7 @@ export async function consumeSignInCode({ config, database, adapters }, { email,
     await lockSubject(transaction, emailHash);
     await enforceLimit(transaction, ipHash, ipFailureLimit, now);
     await enforceLimit(transaction, emailHash, DAILY_FAILURE_LIMIT, now);
-    const codeHash = hashCode(config, email, code);
+    const codeHash = hashCode(config, { email, code, purpose });
     return recordAttempt(transaction, { emailHash, ipHash, codeHash, now });
   });
   if (error) {

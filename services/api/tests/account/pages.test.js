@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { postForm } from '../support/platformSignInFlow.js';
-import { createEmail } from '../support/signIn.js';
+import { createEmail, receiveCode, submitCode } from '../support/signIn.js';
 import { createTestApp, createTestUser } from '../support/testApp.js';
 
 let app;
@@ -44,6 +44,20 @@ test('returns 404 for an unknown asset', async () => {
   assert.equal((await app.inject('/assets/missing.css')).statusCode, 404);
 });
 
+for (const [headers, expectedStatus] of [
+  [{ range: 'bytes=999999-' }, 416],
+  [{ 'if-match': '"other"' }, 412],
+]) {
+  test(`returns ${expectedStatus} for an asset request with ${JSON.stringify(headers)}`, async () => {
+    const response = await app.inject({ url: '/assets/pages.css', headers });
+
+    assert.deepEqual(
+      [response.statusCode, response.json().code],
+      [expectedStatus, 'invalid_request']
+    );
+  });
+}
+
 describe('deletion page', () => {
   test('deletes the account with the e-mailed code', async () => {
     const { email, request } = await createTestUser(app);
@@ -69,6 +83,20 @@ describe('deletion page', () => {
 
     assert.match(page.body, /That code does not match/);
     assert.equal((await request('GET', '/v1/me')).statusCode, 200);
+  });
+
+  test('refuses a code that was mailed for signing in', async () => {
+    const { email } = await createTestUser(app);
+    const code = await receiveCode(app, email);
+
+    assert.equal((await postForm(app, '/delete-account', { email, code })).statusCode, 400);
+  });
+
+  test('mails a code that opens no session', async () => {
+    const { email } = await createTestUser(app);
+    const code = await receiveDeletionCode(email);
+
+    assert.equal((await submitCode(app, { email, code })).json().code, 'invalid_code');
   });
 
   test('answers known and unknown addresses alike before the code', async () => {
