@@ -18,18 +18,26 @@ function exitWithMessage(message) {
   process.exit(1);
 }
 
+function describeDatabaseError({ message, code }) {
+  if (/password must be a/.test(message)) {
+    return 'the server requires a password';
+  }
+  // A refused connection to a host with several addresses has a code and an empty message.
+  return message || code;
+}
+
 async function openDatabase(options) {
+  const database = createDatabase(options);
   try {
     await createDatabaseIfMissing(options.url);
+    await database.migrate.latest();
   } catch (error) {
     const { host, pathname } = new URL(options.url);
     exitWithMessage(
-      `Cannot use PostgreSQL at ${host}${pathname}: ${error.message || error.code}. ` +
+      `Cannot use PostgreSQL at ${host}${pathname}: ${describeDatabaseError(error)}. ` +
         'Start it, or set DATABASE_URL in services/api/.env (see .env.example).'
     );
   }
-  const database = createDatabase(options);
-  await database.migrate.latest();
   await database.seed.run();
   return database;
 }

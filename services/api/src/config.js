@@ -129,9 +129,13 @@ function parseVendor(settings, vendor) {
  */
 export function loadConfig(environment) {
   const settings = parseSettings(environment);
-  const malformedNames = ['PUBLIC_URL', 'SMTP_URL'].filter(name => !URL.canParse(settings[name]));
+  const malformedNames = ['DATABASE_URL', 'PUBLIC_URL', 'SMTP_URL'].filter(
+    name => !URL.canParse(settings[name])
+  );
   if (malformedNames.length > 0) {
-    throw new ConfigError(malformedNames.map(name => `${name} must be a valid URL`));
+    throw new ConfigError(
+      malformedNames.map(name => `${name} must be a valid URL, with any password percent-encoded`)
+    );
   }
   return {
     host: settings.HOST,

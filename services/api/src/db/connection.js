@@ -6,11 +6,20 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 
+/** Undefined for a user id without a passwd entry, as in many containers. */
+function findSystemUserName() {
+  try {
+    return userInfo().username;
+  } catch {
+    return undefined;
+  }
+}
+
 // The default parser returns a local-time Date, which shifts the day in most time zones.
 pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // pg reads $USER, which containers and service managers often leave unset.
-pg.defaults.user ??= userInfo().username;
+pg.defaults.user ??= findSystemUserName();
 
 export function createKnexConfig({
   url,

@@ -1,4 +1,13 @@
-const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'ENOTFOUND'];
+const NETWORK_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+];
 // SQLSTATE classes: connection exception, insufficient resources and operator intervention.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)\w{3}$/;
 // pg reports a lost connection without a code.

@@ -26,12 +26,17 @@ test('names an invalid setting without its value', () => {
   );
 });
 
-test('names an SMTP_URL whose password is not percent-encoded', () => {
-  assert.throws(
-    () => loadConfig({ ...REQUIRED_SETTINGS, SMTP_URL: 'smtps://user:a/b@mail.ritu.test' }),
-    /SMTP_URL must be a valid URL/
-  );
-});
+for (const [name, url] of Object.entries({
+  SMTP_URL: 'smtps://user:a/b@mail.ritu.test',
+  DATABASE_URL: 'postgres://user:a/b@database.ritu.test/ritu',
+})) {
+  test(`names ${name} when its password is not percent-encoded`, () => {
+    assert.throws(
+      () => loadConfig({ ...REQUIRED_SETTINGS, [name]: url }),
+      new RegExp(`${name} must be a valid URL`)
+    );
+  });
+}
 
 test('trusts no proxy and no origin by default', () => {
   const { trustedProxies, corsOrigins } = loadConfig(REQUIRED_SETTINGS);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import Fastify from 'fastify';
-import { dropDatabase } from '../../dev/databaseAdmin.js';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databaseAdmin.js';
 import { registerDevRoutes } from '../../dev/devRoutes.js';
 import { startMailInbox } from '../../dev/mailInbox.js';
 import { sendRequest, startDevProcess, startProductionProcess } from '../support/serverProcess.js';
@@ -56,6 +56,20 @@ test('the dev entry names the address, cause and variable when the login is refu
   assert.ok(message.includes(refusedUrl.host) && !message.includes('hidden-password'));
 });
 
+test('the dev entry gives one message when it cannot migrate the database', async t => {
+  const databaseUrl = createTestDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  t.after(() => dropDatabase(databaseUrl));
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    PGOPTIONS: '-c default_transaction_read_only=on',
+  };
+
+  await assert.rejects(startDevProcess(environment), {
+    message: /^Cannot use PostgreSQL at .*read-only.*DATABASE_URL.*\n$/,
+  });
+});
+
 test('the dev routes refuse a caller that is not on loopback', async () => {
   const app = Fastify().setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => JSON.stringify);
@@ -71,6 +85,19 @@ test('the production entry exits and names its missing settings', async () => {
     exitCode: 1,
     message: 'Invalid configuration:\n  AUTH_SECRET is required\n  SMTP_URL is required\n',
   });
+});
+
+test('the production entry starts under a user id that has no name', async t => {
+  const preloadSource = `import os from 'node:os';
+    import { syncBuiltinESMExports } from 'node:module';
+    os.userInfo = () => { throw new Error('uv_os_get_passwd returned ENOENT'); };
+    syncBuiltinESMExports();`;
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(preloadSource)}`;
+
+  const server = await startProductionProcess({ DATABASE_URL, USER: undefined, NODE_OPTIONS });
+  t.after(() => server.stop());
+
+  assert.equal((await sendRequest(`${server.url}/privacy`)).status, 200);
 });
 
 test('the production entry has no dev routes', async t => {

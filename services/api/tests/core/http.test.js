@@ -72,6 +72,15 @@ for (const [url, expectedCode] of [
   });
 }
 
+for (const code of ['EAI_AGAIN', 'EHOSTUNREACH', 'ENETUNREACH']) {
+  test(`returns 503 when the database connection fails with ${code}`, async t => {
+    const error = Object.assign(new Error(`connect ${code}`), { code });
+    t.mock.method(app.database.client, 'acquireConnection', () => Promise.reject(error));
+
+    assert.equal((await app.inject('/health')).statusCode, 503);
+  });
+}
+
 test('hides the cause of an unexpected error', async t => {
   t.mock.method(app.adapters.clock, 'now', () => {
     throw new Error('internal detail');
