@@ -2,7 +2,7 @@
 const SYNC_COLUMNS = `
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   modified_at timestamptz NOT NULL,
-  operation_id uuid NOT NULL,
+  operation_id text NOT NULL,
   version bigint NOT NULL
 `;
 
@@ -57,7 +57,7 @@ export async function up(knex) {
 
     CREATE TABLE sync_operations (
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      operation_id uuid NOT NULL,
+      operation_id text NOT NULL,
       received_at timestamptz NOT NULL,
       PRIMARY KEY (user_id, operation_id)
     );

@@ -10,6 +10,15 @@ export async function up(knex) {
     );
     CREATE INDEX ON identities (user_id);
 
+    -- Refresh tokens of deleted accounts, linked to no user.
+    CREATE TABLE pending_revocations (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      provider text NOT NULL CHECK (provider IN ('apple', 'google')),
+      encrypted_refresh_token text NOT NULL,
+      next_attempt_at timestamptz NOT NULL DEFAULT 'epoch',
+      expires_at timestamptz NOT NULL
+    );
+
     -- A sign-in that is waiting for the provider's callback.
     CREATE TABLE authorization_requests (
       state_hash bytea PRIMARY KEY,
@@ -33,5 +42,7 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('DROP TABLE authorization_grants, authorization_requests, identities');
+  await knex.raw(
+    'DROP TABLE authorization_grants, authorization_requests, pending_revocations, identities'
+  );
 }

@@ -1,6 +1,4 @@
 function createFakeIdentityProvider(provider) {
-  const revokedTokens = [];
-
   return {
     // The path alone, so that the redirect stays on whichever host the caller used.
     buildAuthorizationUrl: ({ redirectUri, state }) =>
@@ -10,11 +8,7 @@ function createFakeIdentityProvider(provider) {
       verifiedEmail: `${provider}@ritu.test`,
       refreshToken: provider === 'apple' ? 'fake-refresh-token' : null,
     }),
-    async revokeRefreshToken(token) {
-      revokedTokens.push(token);
-    },
-
-    revokedTokens,
+    async revokeRefreshToken() {},
   };
 }
 

@@ -32,7 +32,7 @@ export const privacyDocument = {
       heading: 'Your choices',
       paragraphs: [
         'In Profile you can change your settings, download everything that our server holds about you, and delete your account. Without the app, you can delete your account on our website.',
-        'We keep your data until you delete your account. Deletion removes it from our database at once. For 30 days we keep a scrambled form of your sign-in tokens, linked to no one, so that your other phones know to erase their copies.',
+        'We keep your data until you delete your account. Deletion removes it from our database at once. For 30 days we keep a scrambled form of your sign-in tokens, linked to no one, so that your other phones know to erase their copies. If Apple cannot be reached, we keep its token, also linked to no one, for up to a week while we try again.',
       ],
     },
     {

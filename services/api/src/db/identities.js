@@ -13,10 +13,3 @@ export function saveIdentity(database, { provider, subject, userId, encryptedRef
       ),
     });
 }
-
-export function listRevocableIdentities(database, userId) {
-  return database('identities')
-    .where({ user_id: userId })
-    .whereNotNull('encrypted_refresh_token')
-    .select('provider', 'encrypted_refresh_token AS encryptedRefreshToken');
-}

@@ -15,7 +15,7 @@ export async function updateSyncVersion(transaction, userId, version) {
 export async function insertOperationIds(transaction, { userId, operationIds, receivedAt }) {
   const { rows } = await transaction.raw(
     `INSERT INTO sync_operations (user_id, operation_id, received_at)
-     SELECT ?, unnest(?::uuid[]), ?
+     SELECT ?, unnest(?::text[]), ?
      ON CONFLICT DO NOTHING RETURNING operation_id`,
     [userId, operationIds, receivedAt]
   );

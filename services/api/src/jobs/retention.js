@@ -1,4 +1,6 @@
 import { HOUR_MS } from '../constants.js';
+import { deleteExpiredAuthorizations } from '../db/authorizations.js';
+import { deleteExpiredRevocations } from '../db/pendingRevocations.js';
 import { deleteExpiredSessions } from '../db/sessions.js';
 import { deleteExpiredSignInData } from '../services/signInCodes.js';
 import { deleteExpiredOperationIds } from '../services/sync.js';
@@ -8,7 +10,10 @@ export default async function registerRetentionJob(app) {
     name: 'deleteExpiredRows',
     intervalMs: HOUR_MS,
     async run() {
-      await deleteExpiredSessions(app.database, new Date(app.adapters.clock.now()));
+      const now = new Date(app.adapters.clock.now());
+      await deleteExpiredSessions(app.database, now);
+      await deleteExpiredAuthorizations(app.database, now);
+      await deleteExpiredRevocations(app.database, now);
       await deleteExpiredSignInData(app);
       await deleteExpiredOperationIds(app);
     },

@@ -8,7 +8,14 @@ import {
   uuidSchema,
 } from './common.js';
 
-export const MAX_OPERATION_COUNT = 500;
+const MAX_OPERATION_COUNT = 500;
+
+const operationIdSchema = {
+  type: 'string',
+  minLength: 1,
+  maxLength: 64,
+  description: 'Unique for the member, such as a UUID',
+};
 
 /** The payload of each operation type. The service applies these, one operation at a time. */
 export const payloadSchemas = {
@@ -63,7 +70,7 @@ export const syncOperationSchema = {
   $id: 'SyncOperation',
   description: 'An invalid type, modifiedAt or payload rejects this operation, not the request',
   ...createObjectSchema({
-    operationId: uuidSchema,
+    operationId: operationIdSchema,
     type: { type: 'string', description: Object.keys(payloadSchemas).join(', ') },
     modifiedAt: { type: 'string', description: 'An RFC 3339 timestamp' },
     payload: { description: 'The record of that type, without modifiedAt' },
@@ -99,7 +106,7 @@ export const syncResponseSchema = {
       type: 'array',
       items: createObjectSchema(
         {
-          operationId: uuidSchema,
+          operationId: operationIdSchema,
           status: createEnumSchema(['applied', 'superseded', 'duplicate', 'rejected']),
           code: createEnumSchema(['invalid_operation', 'future_date', 'unknown_practice']),
         },

@@ -2,7 +2,7 @@ import { deleteUser } from '../db/accounts.js';
 import { lockEventsOfUser } from '../db/events.js';
 import { runAccountTransaction } from './accountTransaction.js';
 import { releaseSeat } from './events/seats.js';
-import { listRevocableIdentities, revokeIdentities } from './identityRevocation.js';
+import { enqueueRevocations } from './identityRevocation.js';
 import { markSessionsDeleted } from './sessions.js';
 import { deleteSignInData } from './signInCodes.js';
 
@@ -10,20 +10,17 @@ import { deleteSignInData } from './signInCodes.js';
  * Removes every row of the user in one transaction, which also gives the freed seats to the
  * waitlists. Throws 410 `account_deleted` when a concurrent request deleted the user first.
  */
-export async function deleteAccount(context, userId) {
-  const identities = await runAccountTransaction(context, userId, deleteUserRows);
-  await revokeIdentities(context, identities);
+export function deleteAccount(context, userId) {
+  return runAccountTransaction(context, userId, deleteUserRows);
 }
 
-/** Resolves with the platform identities to revoke once the deletion is committed. */
 async function deleteUserRows(context, user) {
   const { database } = context;
   for (const event of await lockEventsOfUser(database, user.id)) {
     await releaseSeat(context, event, user.id);
   }
-  const identities = await listRevocableIdentities(database, user.id);
+  await enqueueRevocations(context, user.id);
   await markSessionsDeleted(context, user.id);
   await deleteSignInData(context, user.email);
   await deleteUser(database, user.id);
-  return identities;
 }

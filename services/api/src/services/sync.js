@@ -14,7 +14,7 @@ import {
 import { createAccountDeletedError } from './sessions.js';
 import { parseOperations } from './syncValidation.js';
 
-export const MAX_CHANGE_COUNT = 2000;
+const MAX_CHANGE_COUNT = 2000;
 const OPERATION_ID_RETENTION_MS = 90 * DAY_MS;
 const NO_CHANGES = Object.fromEntries(
   Object.values(RECORD_TYPES).map(({ listName }) => [listName, []])

@@ -24,7 +24,7 @@ function toRecord({ operationId, modifiedAt, payload }, now) {
     ...(payload.id && { id: payload.id.toLowerCase() }),
     ...(payload.practiceId && { practiceId: payload.practiceId.toLowerCase() }),
     ...(payload.isLogged === false && { flow: null }),
-    operationId: operationId.toLowerCase(),
+    operationId,
     // A phone whose clock runs ahead must not win against later edits.
     modifiedAt: new Date(Math.min(Date.parse(modifiedAt), now)),
   };

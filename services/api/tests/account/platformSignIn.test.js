@@ -218,12 +218,12 @@ describe('exchange', () => {
   });
 });
 
-test('the cleanup job deletes abandoned requests and grants', async () => {
+test('the retention job deletes abandoned requests and grants', async () => {
   await flows.apple.start();
   await flows.apple.authorize();
   app.adapters.clock.advance(10 * MINUTE_MS);
 
-  await app.runJob('deleteExpiredAuthorizations');
+  await app.runJob('deleteExpiredRows');
 
   assert.deepEqual(await app.database('authorization_requests'), []);
   assert.deepEqual(await app.database('authorization_grants'), []);

@@ -55,9 +55,9 @@ test('resolves two writes to one key within a batch', async () => {
   assert.deepEqual(listStatuses(response), ['applied', 'superseded']);
 });
 
-test('breaks a tie by the greater operationId, whatever its letter case', async () => {
-  const greater = { flow: 'heavy', operationId: 'B0000000-0000-4000-8000-000000000000' };
-  const lesser = { flow: 'light', operationId: 'a0000000-0000-4000-8000-000000000000' };
+test('breaks a tie by the greater operationId', async () => {
+  const greater = { flow: 'heavy', operationId: 'operation-b' };
+  const lesser = { flow: 'light', operationId: 'operation-a' };
 
   const { changes } = await sendSync(user, [
     createPeriodOperation(DATE, greater),
@@ -95,6 +95,14 @@ test('does not let a replayed, clamped operation overwrite a later edit', async 
   const { changes } = await sendSync(user, [clampedAddition]);
 
   assert.equal(changes.periodDays[0].isLogged, false);
+});
+
+test('recognises the replay of an operationId that is not a UUID', async () => {
+  const operation = { ...addition, operationId: 'Phone A: "1", {2}' };
+
+  const responses = [await sendSync(user, [operation]), await sendSync(user, [operation])];
+
+  assert.deepEqual(responses.flatMap(listStatuses), ['applied', 'duplicate']);
 });
 
 test('applies an operation once when a batch repeats it', async () => {
