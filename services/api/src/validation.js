@@ -5,7 +5,7 @@ const MAX_VALUE_COUNT = 10_000;
 
 // The stock formats accept values that PostgreSQL or Date refuses: "urn:uuid:" prefixes, the year
 // 0000, leap seconds and offsets beyond 14 hours.
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+export const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const DATE_PATTERN = /^(19|2\d)\d\d-/;
 const TIME_PATTERN = /^T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 

@@ -8,7 +8,6 @@ export default async function registerPlanRoutes(app) {
   app.post(
     '/dev/plans',
     {
-      config: { isPublic: true },
       schema: {
         body: createObjectSchema({ email: { type: 'string' }, plan: createEnumSchema(TEST_PLANS) }),
       },

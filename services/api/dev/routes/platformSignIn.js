@@ -2,7 +2,7 @@
 export default async function registerPlatformSignInEcho(app) {
   app.get(
     '/dev/platform-sign-in',
-    { config: { isPublic: true, allowsRemoteCallers: true } },
+    { config: { allowsRemoteCallers: true } },
     async request => request.query
   );
 }

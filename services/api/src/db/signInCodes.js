@@ -27,7 +27,7 @@ export async function deleteCode(database, emailHash) {
 }
 
 /** Resolves with the times of the subject's events after `since`, oldest first. */
-export function listEventTimes(database, { subjectHash, type, since }) {
+export function listSignInEventTimes(database, { subjectHash, type, since }) {
   return database('sign_in_events')
     .where({ subject_hash: subjectHash, type })
     .where('created_at', '>', since)
@@ -35,14 +35,14 @@ export function listEventTimes(database, { subjectHash, type, since }) {
     .pluck('created_at');
 }
 
-export async function insertEvent(database, { subjectHash, type, createdAt }) {
+export async function insertSignInEvent(database, { subjectHash, type, createdAt }) {
   const [{ id }] = await database('sign_in_events')
     .insert({ subject_hash: subjectHash, type, created_at: createdAt })
     .returning('id');
   return id;
 }
 
-export async function deleteEvent(database, eventId) {
+export async function deleteSignInEvent(database, eventId) {
   await database('sign_in_events').where({ id: eventId }).delete();
 }
 

@@ -10,12 +10,6 @@ export async function lockSubscription(transaction, { store, reference }) {
   ]);
 }
 
-/** Locks the user's row. Resolves to its id, or to undefined when the user does not exist. */
-export async function lockOwner(transaction, userId) {
-  const user = await transaction('users').where({ id: userId }).forNoKeyUpdate().first('id');
-  return user?.id;
-}
-
 export async function findOwnerId(database, { store, reference }) {
   const row = await database(TABLE).where({ store, reference }).first('user_id');
   return row?.user_id;

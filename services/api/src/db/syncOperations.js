@@ -1,12 +1,3 @@
-/** Locks the user's row and resolves with its version, or undefined if the user is gone. */
-export async function lockSyncVersion(transaction, userId) {
-  const row = await transaction('users')
-    .where({ id: userId })
-    .forNoKeyUpdate()
-    .first('sync_version');
-  return row?.sync_version;
-}
-
 export async function updateSyncVersion(transaction, userId, version) {
   await transaction('users').where({ id: userId }).update({ sync_version: version });
 }

@@ -27,3 +27,20 @@ export async function updateUser(database, userId, { locale, wantsEventUpdates, 
     .returning(database.raw(USER_COLUMNS_SQL));
   return user;
 }
+
+/**
+ * Serialises one user's writes, and resolves with undefined for a deleted user. Take it before any
+ * event lock. It does not block the foreign key check of a push to this user, which runs under an
+ * event lock and would otherwise deadlock with a deletion.
+ */
+export function lockUser(transaction, userId) {
+  return transaction('users')
+    .where({ id: userId })
+    .forNoKeyUpdate()
+    .first('id', 'email', { syncVersion: 'sync_version' });
+}
+
+/** Every table with a user id cascades. */
+export async function deleteUser(transaction, userId) {
+  await transaction('users').where({ id: userId }).delete();
+}

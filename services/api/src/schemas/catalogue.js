@@ -6,8 +6,8 @@ import {
   uuidSchema,
 } from './common.js';
 
-const phaseSchema = createEnumSchema(PHASES);
-const energySchema = createEnumSchema(ENERGY_LEVELS);
+export const phaseSchema = createEnumSchema(PHASES);
+export const energySchema = createEnumSchema(ENERGY_LEVELS);
 const contentProperties = {
   id: uuidSchema,
   status: createEnumSchema(CONTENT_STATUSES),

@@ -1,6 +1,12 @@
 import { CONTENT_STATUSES, ENERGY_LEVELS, PHASES, PRACTICE_TYPES } from '../constants.js';
 import { POSES } from '../poses.js';
-import { hintSchema, practiceSchema, promptSchema } from './catalogue.js';
+import {
+  energySchema,
+  hintSchema,
+  phaseSchema,
+  practiceSchema,
+  promptSchema,
+} from './catalogue.js';
 import {
   createEnumSchema,
   createNullableSchema,
@@ -9,8 +15,6 @@ import {
 } from './common.js';
 import { wordingWarningsSchema } from './wording.js';
 
-const phaseSchema = createEnumSchema(PHASES);
-const energySchema = createEnumSchema(ENERGY_LEVELS);
 const poseSchema = createEnumSchema(POSES);
 const statusSchema = createEnumSchema(CONTENT_STATUSES);
 

@@ -1,5 +1,5 @@
-import { deleteUser } from '../db/accounts.js';
 import { lockEventsOfUser } from '../db/events.js';
+import { deleteUser } from '../db/users.js';
 import { runAccountTransaction } from './accountTransaction.js';
 import { releaseSeat } from './events/seats.js';
 import { enqueueRevocations } from './identityRevocation.js';

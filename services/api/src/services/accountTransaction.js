@@ -1,4 +1,4 @@
-import { lockAccount } from '../db/accounts.js';
+import { lockUser } from '../db/users.js';
 import { createAccountDeletedError } from './sessions.js';
 
 /**
@@ -7,7 +7,7 @@ import { createAccountDeletedError } from './sessions.js';
  */
 export function runAccountTransaction({ config, database, adapters, log }, userId, callback) {
   return database.transaction(async transaction => {
-    const user = await lockAccount(transaction, userId);
+    const user = await lockUser(transaction, userId);
     if (!user) {
       throw createAccountDeletedError();
     }

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { MINUTE_MS } from '../constants.js';
 import {
   consumeAuthorizationGrant,
@@ -9,15 +8,12 @@ import {
 import { findUserById } from '../db/users.js';
 import { ApiError } from '../errors.js';
 import { linkIdentity } from './identities.js';
-import { createSession, hashToken } from './sessions.js';
+import { createSession } from './sessions.js';
+import { createRandomToken, hashToken } from './tokens.js';
 
 const REQUEST_LIFETIME_MS = 10 * MINUTE_MS;
 const GRANT_LIFETIME_MS = 2 * MINUTE_MS;
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
-
-function createRandomToken() {
-  return randomBytes(32).toString('base64url');
-}
 
 function buildCallbackUrl(config, provider) {
   return `${config.publicUrl}/v1/auth/providers/${provider}/callback`;

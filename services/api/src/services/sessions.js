@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '../constants.js';
 import {
   deleteSession,
@@ -9,14 +8,11 @@ import {
   updateSessionExpiry,
 } from '../db/sessions.js';
 import { ApiError } from '../errors.js';
+import { createRandomToken, hashToken } from './tokens.js';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const DELETED_SESSION_RETENTION_MS = 30 * DAY_MS;
-
-export function hashToken(token) {
-  return createHash('sha256').update(token).digest();
-}
 
 function createUnauthorizedError() {
   return new ApiError(401, 'unauthorized', 'The session token is missing, invalid or expired');
@@ -29,7 +25,7 @@ export function createAccountDeletedError() {
 /** Resolves with `{ token, user }`. `database` may be a transaction. */
 export async function createSession({ database, adapters }, user) {
   const now = adapters.clock.now();
-  const token = randomBytes(32).toString('base64url');
+  const token = createRandomToken();
   await insertSession(database, {
     tokenHash: hashToken(token),
     userId: user.id,

@@ -4,13 +4,13 @@ import { DAY_MS, MINUTE_MS } from '../constants.js';
 import { renderCodeMail } from '../content/codeMail.js';
 import {
   deleteCode,
-  deleteEvent,
   deleteSignInDataBefore,
+  deleteSignInEvent,
   deleteSubjectEvents,
   findCode,
   incrementAttemptCount,
-  insertEvent,
-  listEventTimes,
+  insertSignInEvent,
+  listSignInEventTimes,
   lockSubject,
   replaceCode,
 } from '../db/signInCodes.js';
@@ -42,7 +42,7 @@ function hashCode(config, { email, code, purpose }) {
 
 async function enforceLimit(transaction, subjectHash, { type, maxCount, windowMs }, now) {
   const since = new Date(now - windowMs);
-  const eventTimes = await listEventTimes(transaction, { subjectHash, type, since });
+  const eventTimes = await listSignInEventTimes(transaction, { subjectHash, type, since });
   if (eventTimes.length >= maxCount) {
     throw createRateLimitError(eventTimes.at(-maxCount) - since);
   }
@@ -54,7 +54,7 @@ function reserveSend(database, emailHash, now) {
     for (const limit of [DAILY_FAILURE_LIMIT, DAILY_SEND_LIMIT, SEND_COOLDOWN_LIMIT]) {
       await enforceLimit(transaction, emailHash, limit, now);
     }
-    return insertEvent(transaction, { subjectHash: emailHash, type: 'send', createdAt: now });
+    return insertSignInEvent(transaction, { subjectHash: emailHash, type: 'send', createdAt: now });
   });
 }
 
@@ -76,7 +76,7 @@ export async function sendSignInCode(context, { email, purpose = 'signIn' }) {
   } catch (error) {
     // The message of an SMTP error can quote the recipient.
     log.error({ code: error.code, responseCode: error.responseCode }, 'Sending a code failed');
-    await deleteEvent(database, sendEventId);
+    await deleteSignInEvent(database, sendEventId);
     throw new ApiError(503, 'mail_unavailable', 'The code could not be sent');
   }
 
@@ -103,7 +103,7 @@ async function recordAttempt(transaction, { emailHash, ipHash, codeHash, now }) 
 
   await incrementAttemptCount(transaction, emailHash);
   for (const subjectHash of [emailHash, ipHash]) {
-    await insertEvent(transaction, { subjectHash, type: 'failure', createdAt: now });
+    await insertSignInEvent(transaction, { subjectHash, type: 'failure', createdAt: now });
   }
   return new ApiError(400, 'invalid_code', 'The code does not match');
 }

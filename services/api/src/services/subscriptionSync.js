@@ -2,17 +2,17 @@ import { saveEntitlement } from '../db/entitlements.js';
 import {
   findBestSubscription,
   findOwnerId,
-  lockOwner,
   lockSubscription,
   markSubscriptionReplaced,
   saveSubscription,
   setNextCheckTime,
 } from '../db/storeSubscriptions.js';
+import { lockUser } from '../db/users.js';
 import { ApiError } from '../errors.js';
+import { UUID_PATTERN } from '../validation.js';
 import { getNextCheckTime } from './subscriptionSchedule.js';
 
 const ADAPTER_KEYS = { app_store: 'appStore', google_play: 'googlePlay' };
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 export function listConfiguredStores(adapters) {
   return Object.keys(ADAPTER_KEYS).filter(store => adapters[ADAPTER_KEYS[store]]);
@@ -50,15 +50,15 @@ async function fetchSubscription({ adapters, log }, { store, reference }) {
  */
 async function lockFirstExistingUser(transaction, candidateIds) {
   for (const candidateId of candidateIds.filter(id => UUID_PATTERN.test(id))) {
-    const userId = await lockOwner(transaction, candidateId);
-    if (userId) {
-      return userId;
+    const user = await lockUser(transaction, candidateId);
+    if (user) {
+      return user.id;
     }
   }
   return null;
 }
 
-async function storeSubscription(transaction, subscription, { claimantId, now }) {
+async function applySubscription(transaction, subscription, { claimantId, now }) {
   const replacedKey = { store: subscription.store, reference: subscription.replacedReference };
   await lockSubscription(transaction, subscription);
   const replacedOwnerId = replacedKey.reference && (await findOwnerId(transaction, replacedKey));
@@ -75,7 +75,7 @@ async function storeSubscription(transaction, subscription, { claimantId, now })
   const nextCheckAt = getNextCheckTime(subscription, now);
   await saveSubscription(transaction, { ...subscription, userId: ownerId, nextCheckAt });
   if (replacedOwnerId) {
-    await lockOwner(transaction, replacedOwnerId);
+    await lockUser(transaction, replacedOwnerId);
     await markSubscriptionReplaced(transaction, replacedKey);
     await updateEntitlement(transaction, replacedOwnerId, now);
   }
@@ -115,7 +115,7 @@ export async function syncSubscription(context, key, claimantId) {
     return null;
   }
   const ownerId = await context.database.transaction(transaction =>
-    storeSubscription(transaction, subscription, { claimantId, now: context.adapters.clock.now() })
+    applySubscription(transaction, subscription, { claimantId, now: context.adapters.clock.now() })
   );
   if (ownerId && subscription.needsAcknowledgement) {
     await acknowledgeSubscription(context, subscription);

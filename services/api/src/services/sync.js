@@ -8,10 +8,9 @@ import {
 import {
   deleteOperationIdsBefore,
   insertOperationIds,
-  lockSyncVersion,
   updateSyncVersion,
 } from '../db/syncOperations.js';
-import { createAccountDeletedError } from './sessions.js';
+import { runAccountTransaction } from './accountTransaction.js';
 import { parseOperations } from './syncValidation.js';
 
 const MAX_CHANGE_COUNT = 2000;
@@ -38,11 +37,9 @@ function selectLatestRecords(type, records) {
 }
 
 /** Resolves with the user's new version and the status of each of `operations`. */
-async function writeOperations(transaction, { userId, operations, now }) {
-  let version = await lockSyncVersion(transaction, userId);
-  if (version === undefined) {
-    throw createAccountDeletedError();
-  }
+async function writeOperations(transaction, { lockedUser, operations, now }) {
+  const userId = lockedUser.id;
+  let version = lockedUser.syncVersion;
 
   const unseenIds = await insertOperationIds(transaction, {
     userId,
@@ -70,14 +67,14 @@ async function writeOperations(transaction, { userId, operations, now }) {
   return { version, statuses };
 }
 
-async function pushOperations(database, { user, operations, now }) {
-  const parsedOperations = await parseOperations(database, operations, now);
+async function pushOperations(context, { user, operations, now }) {
+  const parsedOperations = await parseOperations(context.database, operations, now);
   const validOperations = parsedOperations.filter(({ rejectionCode }) => !rejectionCode);
   const { version, statuses } =
     validOperations.length === 0
       ? { version: user.syncVersion, statuses: new Map() }
-      : await database.transaction(transaction =>
-          writeOperations(transaction, { userId: user.id, operations: validOperations, now })
+      : await runAccountTransaction(context, user.id, ({ database }, lockedUser) =>
+          writeOperations(database, { lockedUser, operations: validOperations, now })
         );
 
   const results = parsedOperations.map((operation, index) => ({
@@ -102,9 +99,10 @@ async function pullChanges(database, { userId, afterVersion, version }) {
 }
 
 /** Applies `operations` (last write wins per key) and returns a page of changes after `cursor`. */
-export async function syncRecords({ database, adapters }, user, { cursor, operations }) {
+export async function syncRecords(context, user, { cursor, operations }) {
+  const { database, adapters } = context;
   const now = adapters.clock.now();
-  const { version, results } = await pushOperations(database, { user, operations, now });
+  const { version, results } = await pushOperations(context, { user, operations, now });
   // A cursor ahead of the version before this push predates a database restore: start again.
   const afterVersion = cursor > user.syncVersion ? 0 : (cursor ?? 0);
   const page = await pullChanges(database, { userId: user.id, afterVersion, version });

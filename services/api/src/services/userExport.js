@@ -1,6 +1,12 @@
-import { findEventDataByUserId } from '../db/eventExport.js';
 import { listChanges } from '../db/syncedRecords.js';
-import { listIdentities, listSessions, listSubscriptions } from '../db/userExport.js';
+import {
+  listDeviceTokens,
+  listIdentities,
+  listPendingPushes,
+  listRegistrations,
+  listSessions,
+  listSubscriptions,
+} from '../db/userExport.js';
 import { findUserById } from '../db/users.js';
 import { getAccess } from './access.js';
 import { createAccountDeletedError } from './sessions.js';
@@ -14,7 +20,9 @@ async function readUserData({ database, adapters }, userId) {
     exportedAt: new Date(adapters.clock.now()),
     user,
     ...(await listChanges(database, { userId, afterVersion: 0, throughVersion: user.syncVersion })),
-    ...(await findEventDataByUserId(database, userId)),
+    registrations: await listRegistrations(database, userId),
+    deviceTokens: await listDeviceTokens(database, userId),
+    pendingPushes: await listPendingPushes(database, userId),
     entitlement: await getAccess({ database, adapters }, userId),
     subscriptions: await listSubscriptions(database, userId),
     identities: await listIdentities(database, userId),

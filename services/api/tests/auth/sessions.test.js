@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../src/constants.js';
-import { hashToken, markSessionsDeleted } from '../../src/services/sessions.js';
+import { markSessionsDeleted } from '../../src/services/sessions.js';
+import { hashToken } from '../../src/services/tokens.js';
 import { createTestApp, createTestUser } from '../support/testApp.js';
 
 let app;

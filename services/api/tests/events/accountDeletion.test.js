@@ -27,18 +27,20 @@ function deleteAccount(member) {
 }
 
 test('promotes a waitlisted member into each freed seat', async () => {
-  const [leaver, follower] = await createTestUsers(app, 2);
+  const [deletedMember, waitlistedMember] = await createTestUsers(app, 2);
   const created = await Promise.all([1, 2].map(() => createTestEvent(app, { capacity: 1 })));
   for (const { event } of created) {
-    await register(leaver, event);
-    await register(follower, event);
+    await register(deletedMember, event);
+    await register(waitlistedMember, event);
   }
 
-  assert.equal((await deleteAccount(leaver)).statusCode, 204);
+  assert.equal((await deleteAccount(deletedMember)).statusCode, 204);
 
   for (const { event } of created) {
-    assert.deepEqual(await getStatuses([follower], event), ['registered']);
-    assert.deepEqual(getSortedIds(await deliverPushes(app, event), 'userId'), [follower.id]);
+    assert.deepEqual(await getStatuses([waitlistedMember], event), ['registered']);
+    assert.deepEqual(getSortedIds(await deliverPushes(app, event), 'userId'), [
+      waitlistedMember.id,
+    ]);
   }
 });
 
@@ -79,15 +81,15 @@ test('deletions concurrent with registrations and cancellations leave exact seat
   for (const member of members) {
     await Promise.all([register(member, first), register(member, second)]);
   }
-  const [leavers, stayers] = [members.slice(0, 18), members.slice(18)];
+  const [deletedMembers, remainingMembers] = [members.slice(0, 18), members.slice(18)];
 
   const responses = await Promise.all([
-    ...leavers.flatMap(member => [
+    ...deletedMembers.flatMap(member => [
       unregister(member, second),
       deleteAccount(member),
       register(member, third),
     ]),
-    ...stayers.map(member => register(member, third)),
+    ...remainingMembers.map(member => register(member, third)),
   ]);
 
   assert.deepEqual(
@@ -95,7 +97,7 @@ test('deletions concurrent with registrations and cancellations leave exact seat
     []
   );
   for (const event of [first, second, third]) {
-    const { registeredCount, waitlistedCount } = await getEvent(stayers[0], event);
+    const { registeredCount, waitlistedCount } = await getEvent(remainingMembers[0], event);
     assert.deepEqual([registeredCount, waitlistedCount], [4, 2]);
   }
 });

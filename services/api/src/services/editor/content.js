@@ -7,6 +7,7 @@ import {
 } from '../../db/editorContent.js';
 import { ApiError } from '../../errors.js';
 import { CONTENT_RULES } from './contentRules.js';
+import { assertCurrentVersion } from './versionCheck.js';
 
 export async function listContent({ database }, tableName, { status, search }) {
   const { searchColumns } = CONTENT_RULES[tableName];
@@ -32,10 +33,7 @@ export function updateContent({ database }, tableName, id, { version, ...changes
   return database.transaction(async transaction => {
     const storedItem = await lockContentItem(transaction, tableName, id);
     assertFound(tableName, id, storedItem);
-    if (version !== undefined && version !== storedItem.version) {
-      const message = `version must be ${storedItem.version}, received ${version}`;
-      throw new ApiError(409, 'version_conflict', message);
-    }
+    assertCurrentVersion(storedItem, version);
     assertPublishingRules(tableName, { ...storedItem, ...changes });
     await updateContentItem(transaction, tableName, id, changes);
     return getContent({ database: transaction }, tableName, id);

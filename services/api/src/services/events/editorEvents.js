@@ -8,7 +8,7 @@ import {
 } from '../../db/events.js';
 import { deletePendingPushes, enqueuePushes } from '../../db/pushOutbox.js';
 import { listActiveRegistrations, listActiveUserIds } from '../../db/registrations.js';
-import { ApiError } from '../../errors.js';
+import { assertCurrentVersion } from '../editor/versionCheck.js';
 import { listWordingWarnings } from '../wording/matcher.js';
 import { createEventPage, parseEventCursor } from './eventPage.js';
 import {
@@ -62,10 +62,7 @@ export function updateEvent({ database, adapters }, eventId, { version, ...input
     if (!event) {
       throw createEventNotFoundError(eventId);
     }
-    if (version !== undefined && version !== event.version) {
-      const message = `version must be ${event.version}, received ${version}`;
-      throw new ApiError(409, 'version_conflict', message);
-    }
+    assertCurrentVersion(event, version);
 
     const nextEvent = { ...event, ...normalizeFields(input) };
     if (!isDeepStrictEqual(nextEvent, { ...event })) {
