@@ -1,4 +1,4 @@
-import { fromZonedTime, toZonedTime } from '../zonedTime.js';
+import { fromZonedTime, isValidTimeZone, toZonedTime } from '../zonedTime.js';
 import { parseNumber, validateInteger, validateNumber, validateText } from './fieldRules.js';
 
 export const EVENT_LIMITS = {
@@ -12,6 +12,8 @@ export const EVENT_LIMITS = {
   lat: { minimum: -90, maximum: 90 },
   lng: { minimum: -180, maximum: 180 },
 };
+
+export const UNKNOWN_ZONE_MESSAGE = 'This phone does not know that zone. Choose a nearby city.';
 
 const TEXT_FIELDS = ['title', 'description', 'city', 'venueName', 'address'];
 const INTEGER_FIELDS = ['durationMin', 'capacity'];
@@ -34,14 +36,17 @@ function toValues(event) {
   };
 }
 
+function isStartUnchanged({ startsAt, timeZone }, storedEvent) {
+  if (storedEvent?.timeZone !== timeZone) return false;
+  const { date, time } = toZonedTime(storedEvent.startsAt, timeZone);
+  return date === startsAt.date && time === startsAt.time;
+}
+
 // A wall-clock time drops seconds and is ambiguous in a repeated hour. Converting an untouched
 // one back could move the event and notify its members.
-function getStartInstant({ startsAt, timeZone }, storedEvent) {
-  if (storedEvent?.timeZone === timeZone) {
-    const { date, time } = toZonedTime(storedEvent.startsAt, timeZone);
-    if (date === startsAt.date && time === startsAt.time) return storedEvent.startsAt;
-  }
-  return fromZonedTime(startsAt, timeZone);
+function getStartInstant(values, storedEvent) {
+  if (isStartUnchanged(values, storedEvent)) return storedEvent.startsAt;
+  return fromZonedTime(values.startsAt, values.timeZone);
 }
 
 function toBody(values, storedEvent) {
@@ -54,18 +59,21 @@ function toBody(values, storedEvent) {
   };
 }
 
-function validateStart({ startsAt, timeZone }) {
+function validateStart(values, storedEvent) {
+  const { startsAt, timeZone } = values;
   if (!startsAt.date || !startsAt.time) return 'Choose a date and a time.';
+  if (isStartUnchanged(values, storedEvent)) return undefined;
+  if (!isValidTimeZone(timeZone)) return UNKNOWN_ZONE_MESSAGE;
   const isSkipped = fromZonedTime(startsAt, timeZone) === null;
   return isSkipped ? 'The clocks go forward and skip this time. Choose another.' : undefined;
 }
 
-function validate(values) {
+function validate(values, storedEvent) {
   return {
     ...mapFields(TEXT_FIELDS, field => validateText(values[field], EVENT_LIMITS[field])),
     ...mapFields(INTEGER_FIELDS, field => validateInteger(values[field], EVENT_LIMITS[field])),
     ...mapFields(COORDINATE_FIELDS, field => validateNumber(values[field], EVENT_LIMITS[field])),
-    startsAt: validateStart(values),
+    startsAt: validateStart(values, storedEvent),
   };
 }
 
@@ -95,7 +103,7 @@ export function splitCoordinatePair(text) {
 
 /** Returns the event as members would see it, or null while any value is invalid. */
 export function toPreviewEvent(values, storedEvent) {
-  if (Object.values(validate(values)).some(Boolean)) return null;
+  if (Object.values(validate(values, storedEvent)).some(Boolean)) return null;
   const event = {
     registeredCount: 0,
     waitlistedCount: 0,

@@ -38,7 +38,7 @@ export function toStepValues(step = {}) {
 }
 
 /** An unreadable duration becomes 0, so that unfinished values can be totalled and previewed. */
-export function toStepBody({ title, text, durationSec, pose, isMirrored, breathPattern }) {
+function toStepBody({ title, text, durationSec, pose, isMirrored, breathPattern }) {
   return {
     title: title.trim(),
     text: text.trim(),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { SelectField } from '../../../components/SelectField.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { UNKNOWN_ZONE_MESSAGE } from '../../../domain/editor/eventForm.js';
 import { formatTimeZoneName } from '../../../domain/editor/timeZoneSearch.js';
 import { isValidTimeZone } from '../../../domain/zonedTime.js';
 import { useToast } from '../../../hooks/useToast.js';
@@ -18,7 +19,7 @@ export function TimeZoneField() {
     setIsPickerVisible(false);
     // The list is the server's, and an older phone may lack one of its zones.
     if (isValidTimeZone(name)) field.onChange(name);
-    else showToast({ message: 'This phone does not know that zone. Choose a nearby city.' });
+    else showToast({ message: UNKNOWN_ZONE_MESSAGE });
   }
 
   return (

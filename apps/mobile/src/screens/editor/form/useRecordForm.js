@@ -18,13 +18,14 @@ const INVALID_FIELDS_MESSAGE = 'Not saved yet. See the marked fields.';
  * @property {(values: object) => object} toCopyValues
  * @property {(values: object, storedRecord: object | null) => object} toBody
  * @property {(values: object) => Record<string, string>} getCheckedTexts
- * @property {(values: object) => Record<string, string | undefined>} validate Messages by path.
+ * @property {(values: object, storedRecord: object | null) => Record<string, string | undefined>}
+ *   validate Messages by path.
  */
 
 function createResolver(validate) {
-  return values => {
+  return (values, { storedRecord }) => {
     const errors = {};
-    for (const [path, message] of Object.entries(validate(values))) {
+    for (const [path, message] of Object.entries(validate(values, storedRecord))) {
       if (message) set(errors, path, { type: 'validate', message });
     }
     return { values, errors };
@@ -61,6 +62,7 @@ export function useRecordForm({ definition, initialRecord, defaults = {}, confir
   const form = useForm({
     defaultValues: toValues(initialRecord ?? defaults),
     resolver: createResolver(validate),
+    context: { storedRecord: record },
   });
   const values = form.watch();
   const warnings = useWordingWarnings(getCheckedTexts(values));

@@ -59,6 +59,23 @@ describe('event form', () => {
     expect(body.startsAt).toBe(storedEvent.startsAt);
   });
 
+  describe('in a zone that the phone lacks', () => {
+    const storedEvent = { ...event, timeZone: 'Asia/Nowhere' };
+
+    test('accepts an untouched start', () => {
+      const values = eventForm.toValues(storedEvent);
+      expect(eventForm.validate(values, storedEvent).startsAt).toBeUndefined();
+    });
+
+    test('refuses a changed start', () => {
+      const values = {
+        ...eventForm.toValues(storedEvent),
+        startsAt: { date: '2040-04-01', time: '10:00' },
+      };
+      expect(eventForm.validate(values, storedEvent).startsAt).toMatch(/does not know that zone/);
+    });
+  });
+
   test('keeps the wall-clock time when the zone changes', () => {
     const values = { ...eventForm.toValues(event), timeZone: 'Europe/Lisbon' };
     expect(eventForm.toBody(values, event).startsAt).toBe('2040-03-24T01:30:00.000Z');
