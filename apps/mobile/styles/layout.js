@@ -69,6 +69,15 @@ export const contentColumn = {
   paddingHorizontal: spacing.base,
 };
 
+export const headerRow = {
+  ...contentColumn,
+  minHeight: sizes.control + spacing.sm,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.sm,
+  paddingBottom: spacing.sm,
+};
+
 export function createShadow(color, level = 'low') {
   return { boxShadow: level === 'low' ? `0 1px 3px ${color}` : `0 6px 20px ${color}` };
 }

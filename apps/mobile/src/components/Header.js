@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { contentColumn, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../styles/index.js';
+import { headerRow, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../styles/index.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
@@ -29,7 +29,7 @@ export function Header({
   const [sideWidth, setSideWidth] = useState(sizes.touchTarget);
 
   return (
-    <View style={styles.header}>
+    <View style={headerRow}>
       <View style={[styles.leading, { width: sideWidth }]}>
         <IconButton
           {...BACK_BUTTONS[backType]}
@@ -71,14 +71,6 @@ function Titles({ title, subtitle }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    ...contentColumn,
-    minHeight: sizes.control + spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
   // A long title takes the spare width of this side before it is shortened.
   leading: { minWidth: sizes.touchTarget, flexShrink: 1000 },
   trailing: {

@@ -15,6 +15,7 @@ export function ListRow({
   trailing,
   ...touchableProps
 }) {
+  const rowStyle = [styles.row, subtitle ? styles.subtitledRow : null];
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'destructive' : iconColor} />}
@@ -40,7 +41,7 @@ export function ListRow({
 
   if (!touchableProps.onPress) {
     return (
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {content}
         {trailing}
       </View>
@@ -49,7 +50,7 @@ export function ListRow({
   return (
     <Touchable
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
-      style={styles.row}
+      style={rowStyle}
       {...touchableProps}
     >
       {content}
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  subtitledRow: { paddingVertical: spacing.md },
   body: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { contentColumn, corners, motion, sizes, spacing } from '../../styles/index.js';
+import { contentColumn, corners, motion, spacing } from '../../styles/index.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { createThemedStyles } from '../hooks/useTheme.js';
 import { Overlay } from './Overlay.js';
@@ -32,7 +32,7 @@ export function Sheet({ isVisible, ...panelProps }) {
       entering={SLIDE_IN}
       exiting={SLIDE_OUT}
       onClose={panelProps.onClose}
-      style={{ justifyContent: 'flex-end', paddingTop: insets.top + sizes.touchTarget }}
+      style={{ justifyContent: 'flex-end', paddingTop: insets.top + spacing.x5l }}
     >
       <SheetPanel {...panelProps} />
     </Overlay>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { contentColumn, MAX_CELL_FONT_SCALE, sizes, spacing } from '../../styles/index.js';
+import { headerRow, MAX_CELL_FONT_SCALE } from '../../styles/index.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
@@ -9,7 +9,7 @@ export function TabHeader({ title, overline, actions }) {
   const navigation = useNavigation();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CELL_FONT_SCALE };
   return (
-    <View style={styles.header}>
+    <View style={headerRow}>
       <View style={styles.titles}>
         {overline && (
           <Text variant="label" color="textMuted" {...textProps}>
@@ -31,13 +31,5 @@ export function TabHeader({ title, overline, actions }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    ...contentColumn,
-    minHeight: sizes.control + spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
   titles: { flex: 1 },
 });
