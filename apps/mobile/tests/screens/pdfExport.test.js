@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { MAX_DOCUMENT_BYTES } from '../../src/services/pdf/exportPdf.js';
 import { launchProfile, seedJournalEntry } from '../support/account.js';
 import { press } from '../support/interactions.js';
 import { createPhone, launchApp } from '../support/launchApp.js';
@@ -99,6 +100,15 @@ test('keeps the options after a failure, so that a retry succeeds', async () => 
   await press('OK');
 
   expect((await createPdf(phone)).fileName).toBe('ritu-2026-02-12-to-2026-03-11.pdf');
+});
+
+test('suggests fewer dates when the document is too large', async () => {
+  const { adapters } = await launchExport();
+  adapters.printer.readFontUri = async () => 'A'.repeat(MAX_DOCUMENT_BYTES / 2);
+
+  await press('Create PDF');
+
+  expect(await screen.findByText('Too much for one PDF')).toBeOnTheScreen();
 });
 
 test('says how many photos could not be read', async () => {
