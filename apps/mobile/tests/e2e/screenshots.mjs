@@ -38,7 +38,7 @@ function reportProblem(fileName, problem) {
 async function captureScenario(preview, { scenario, size, scheme }) {
   const fileName = path.join(`${size}-${scheme}`, `${scenario.name}.png`);
   try {
-    await runScenario(preview, scenario, { size, scheme }, async app => {
+    await runScenario(preview, scenario, { size, scheme, pixelRatio: 2 }, async app => {
       if (options['text-scale']) await scaleText(app.page, Number(options['text-scale']));
       await app.page.screenshot({ path: path.join(options.output, fileName) });
       const problems = await findLayoutProblems(app);

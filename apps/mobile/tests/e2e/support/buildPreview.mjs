@@ -5,7 +5,7 @@ import path from 'node:path';
 import { DEV_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../../scripts/expoCli.mjs';
 import { PREVIEW_DIRECTORY } from './paths.mjs';
 
-execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', '--no-minify', '--platform', 'web'], {
+execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web'], {
   cwd: DEV_DIRECTORY,
   env: EXPO_ENVIRONMENT,
   stdio: ['ignore', 'ignore', 'inherit'],

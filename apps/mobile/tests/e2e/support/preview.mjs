@@ -63,12 +63,13 @@ export async function startPreview() {
     account: accountOptions = {},
     size = 'phone',
     scheme = 'light',
+    pixelRatio = 1,
     beforeLoad,
   } = {}) {
     const { viewport, insets } = WINDOW_SIZES[size];
     const context = await browser.newContext({
       viewport,
-      deviceScaleFactor: 2,
+      deviceScaleFactor: pixelRatio,
       colorScheme: scheme,
       reducedMotion: 'reduce',
       locale: 'en-GB',
