@@ -89,7 +89,7 @@ export default [
     },
   },
   {
-    files: ['apps/mobile/{dev,scripts,tests/e2e}/**'],
+    files: ['apps/mobile/{bench,dev,scripts,tests/e2e}/**'],
     languageOptions: { globals: globals.browser },
   },
   {

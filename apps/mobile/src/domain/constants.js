@@ -1,7 +1,6 @@
 export const PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'];
 export const ENERGY_LEVELS = ['low', 'steady', 'high'];
 export const FLOW_LEVELS = ['light', 'medium', 'heavy'];
-export const PRACTICE_TYPES = ['yoga', 'breathing', 'meditation'];
 
 export const CYCLE_LENGTH_RANGE = { min: 21, max: 45 };
 export const PERIOD_LENGTH_RANGE = { min: 2, max: 10 };
