@@ -34,7 +34,7 @@ export default [
   { ignores: ['**/dist/', '**/.expo/', 'artifacts/', 'apps/mobile/{android,ios,assets}/'] },
   js.configs.recommended,
   {
-    files: ['**/*.{js,mjs}'],
+    files: ['**/*.{js,mjs,cjs}'],
     plugins: { import: importPlugin },
     settings: { 'import/ignore': ['node_modules', '\\.(svg|json|ttf|m4a|html|png)$'] },
     languageOptions: { globals: globals.node },
@@ -51,7 +51,7 @@ export default [
     },
   },
   {
-    files: ['apps/mobile/**/*.{js,mjs}'],
+    files: ['apps/mobile/**/*.{js,mjs,cjs}'],
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
