@@ -29,17 +29,10 @@ console.log(`Browser preview: http://localhost:${EXPO_PORT}`);
 tieToThisProcess(
   spawn(
     process.execPath,
-    [
-      EXPO_CLI_PATH,
-      'start',
-      DEV_DIRECTORY,
-      '--dev-client',
-      '--scheme',
-      'ritu',
-      '--port',
-      EXPO_PORT,
-    ],
+    [EXPO_CLI_PATH, 'start', '--dev-client', '--scheme', 'ritu', '--port', EXPO_PORT],
     {
+      // The SVG transformer finds each .svgrrc relative to the working directory.
+      cwd: DEV_DIRECTORY,
       env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_DEV_API_PORT: new URL(apiUrl).port },
       stdio: 'inherit',
     }
