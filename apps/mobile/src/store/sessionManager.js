@@ -111,6 +111,8 @@ export function createSessionManager(adapters) {
     actions: { restoreSession, startSession, endSession, updateUser },
     dispose() {
       state.closeStore?.();
+      // A response that is still on its way then no longer matches the session, and is ignored.
+      setState({ status: 'loading' });
     },
   };
 }

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { openTab, press } from '../support/interactions.js';
 import { launchApp, launchSignedIn } from '../support/launchApp.js';
@@ -45,7 +46,7 @@ test('a corrupt cache is refilled from the server and leaves other stored values
   const phone = await launchSignedIn(server);
   const { values } = phone.adapters.storage;
   const journalKey = `ritu/${phone.account.user.id}/journal/marker`;
-  await act(async () => screen.unmount());
+  await phone.stopApp();
   [...values.keys()].filter(key => key.includes('/state/')).forEach(key => values.set(key, '{"'));
   values.set(journalKey, 'ciphertext');
 
@@ -53,6 +54,27 @@ test('a corrupt cache is refilled from the server and leaves other stored values
 
   expect(await screen.findByText('Day 11 · Follicular')).toBeOnTheScreen();
   expect(values.get(journalKey)).toBe('ciphertext');
+});
+
+test('a response that arrives after the app has stopped writes nothing', async () => {
+  const phone = await launchSignedIn(server);
+  const responses = [];
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  phone.network.intercept((config, send) => {
+    responses.push(released.then(() => send(config)));
+    return responses.at(-1);
+  });
+  await phone.restart();
+  await screen.findByText('Today’s practice');
+  await phone.stopApp();
+  phone.adapters.storage.values.clear();
+
+  releaseRequests();
+  await Promise.allSettled(responses);
+  await setTimeout(50);
+
+  expect(phone.adapters.storage.values.has('ritu/user')).toBe(false);
 });
 
 test('a keystore error at launch offers a retry instead of signing out', async () => {

@@ -128,8 +128,9 @@ test('discards a token that the keychain kept through a reinstall', async () => 
   await signInWithCode(server, email);
   await screen.findByText(ONBOARDING_TITLE);
 
+  await phone.stopApp();
   phone.adapters.storage.values.clear();
-  await phone.restart();
+  await launchApp(phone);
 
   expect(await screen.findByText('Send me a code')).toBeOnTheScreen();
   expect(await phone.adapters.secureStorage.getItem('ritu.sessionToken')).toBeNull();

@@ -13,8 +13,9 @@ export function createPhone(server, options) {
     today: device.getToday(),
     setOnline: isOnline => act(async () => device.setOnline(isOnline)),
     setAppState: state => act(async () => device.setAppState(state)),
+    stopApp: () => act(async () => screen.unmount()),
     async restart() {
-      await act(async () => screen.unmount());
+      await phone.stopApp();
       await launchApp(phone);
     },
   };
